@@ -21,7 +21,7 @@ const featureZones = require('fs')
   .map((feature) => ({
     target: `./src/screens/${feature}`,
     from: './src/screens',
-    except: [`./${feature}`, './shared'],
+    except: [...new Set([`./${feature}`, './shared'])],
   }));
 
 module.exports = {
