@@ -1,0 +1,24 @@
+import { Command } from 'commander';
+import { checkCommand } from './commands/check';
+import { explainError } from './userError';
+
+// npm starts a script in the project's root, but paths are the user's own.
+process.chdir(process.env.INIT_CWD ?? '.');
+
+// A reader such as `head` may stop listening before the end.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    console.error(explainError(error) ?? error);
+    process.exitCode = 1;
+  }
+  process.exit();
+});
+
+new Command('guide')
+  .description('Build, check and follow up the visitor guide.')
+  .addCommand(checkCommand)
+  .parseAsync()
+  .catch((error: unknown) => {
+    console.error(explainError(error) ?? error);
+    process.exitCode = 1;
+  });
