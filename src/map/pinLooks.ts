@@ -1,0 +1,25 @@
+import { FACILITY_LOOKS, type BadgeLook } from '../theme/facilities';
+import { palettes } from '../theme/palettes';
+
+const { gumDeep, ink } = palettes.light;
+
+export const PIN_LOOKS = {
+  ...FACILITY_LOOKS,
+  exhibitor: { icon: 'storefront-outline', colour: gumDeep },
+  activity: { icon: 'calendar-clock', colour: '#713A82' },
+  car: { icon: 'car', colour: ink },
+  spot: { icon: 'flag', colour: ink },
+} satisfies Record<string, BadgeLook>;
+
+export type PinSymbol = keyof typeof PIN_LOOKS;
+
+/** `crowd` is a blank disc, for a count to be written on. */
+export type MapImageName =
+  PinSymbol | `${PinSymbol}Selected` | 'crowd' | 'star';
+
+/** Widths in points. */
+export const PIN_SIZE = 30;
+export const SELECTED_PIN_SIZE = 42;
+
+/** Pixels to a point in every pin image. */
+export const MAP_IMAGE_SCALE = 3;
