@@ -1,0 +1,113 @@
+import { SITE_MARGIN_METRES } from '../domain/bundle/prune';
+import {
+  RADIANS_PER_DEGREE,
+  metresBetween,
+  offsetBy,
+  padBounds,
+  type Bounds,
+  type LatLng,
+} from '../domain/geo';
+import type { CameraLimits, Viewpoint } from './mapView';
+
+/** A map's size on screen, in points. */
+export interface Frame {
+  width: number;
+  height: number;
+}
+
+/** Where each level of detail begins. A point is about a metre at 16. */
+export const ZOOMS = {
+  sites: 15.8,
+  icons: 16.5,
+  siteNumbers: 17.2,
+  names: 18,
+  closest: 20,
+  /** Close enough to count sites, with the nearest lanes in view. */
+  place: 17.6,
+  /** A couple of minutes' walk across. */
+  surroundings: 16.8,
+};
+
+const METRES_PER_POINT_AT_ZOOM_0 = 40_075_017 / 512;
+const FRAME_MARGIN = 28;
+const SMALLEST_FRAME = { width: 220, height: 220 };
+
+/** How far a pin keeps from a sheet, so that its label shows too. */
+const CLEARANCE = 64;
+
+export function metresPerPoint(zoom: number, lat: number): number {
+  const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
+  return (METRES_PER_POINT_AT_ZOOM_0 * shrink) / 2 ** zoom;
+}
+
+function boundsOf(points: readonly LatLng[]): Bounds {
+  const box = { minLat: 90, minLng: 180, maxLat: -90, maxLng: -180 };
+  points.forEach(({ lat, lng }) => {
+    box.minLat = Math.min(box.minLat, lat);
+    box.minLng = Math.min(box.minLng, lng);
+    box.maxLat = Math.max(box.maxLat, lat);
+    box.maxLng = Math.max(box.maxLng, lng);
+  });
+  return box;
+}
+
+function cornersOf({ minLat, minLng, maxLat, maxLng }: Bounds): LatLng[] {
+  return [
+    { lat: minLat, lng: minLng },
+    { lat: maxLat, lng: maxLng },
+  ];
+}
+
+/** The closest view, up to `maxZoom`, that holds all of one or more points. */
+export function viewpointOver(
+  points: readonly LatLng[],
+  frame: Frame,
+  maxZoom: number,
+): Viewpoint {
+  const [low, high] = cornersOf(boundsOf(points));
+  const lat = (low.lat + high.lat) / 2;
+  const lng = (low.lng + high.lng) / 2;
+  const room = (length: number): number =>
+    Math.max(length - 2 * FRAME_MARGIN, FRAME_MARGIN);
+  const needed = Math.max(
+    metresBetween({ ...low, lat }, { ...high, lat }) / room(frame.width),
+    metresBetween({ ...low, lng }, { ...high, lng }) / room(frame.height),
+  );
+  const zoom = Math.log2(metresPerPoint(0, lat) / needed);
+  return { centre: { lat, lng }, zoom: Math.min(zoom, maxZoom) };
+}
+
+/** Keeps the camera over the offline pack, and any points beyond it. */
+export function cameraLimits(
+  mapBounds: Bounds,
+  beyond: readonly LatLng[],
+): CameraLimits {
+  const everything = [...cornersOf(mapBounds), ...beyond];
+  return {
+    bounds: padBounds(boundsOf(everything), SITE_MARGIN_METRES),
+    minZoom: Math.max(
+      viewpointOver(everything, SMALLEST_FRAME, ZOOMS.sites).zoom,
+      0,
+    ),
+    maxZoom: ZOOMS.closest,
+  };
+}
+
+/**
+ * A view with `point` in the middle of what a sheet leaves uncovered, or null
+ * when the point is clear of the sheet already.
+ */
+export function viewpointClearOf(
+  sheetHeight: number,
+  point: LatLng,
+  { centre, zoom }: Viewpoint,
+  frame: Frame,
+): Viewpoint | null {
+  const scale = metresPerPoint(zoom, centre.lat);
+  const uncovered = frame.height - sheetHeight;
+  const lowest = Math.max(uncovered - CLEARANCE, uncovered / 2 + 1);
+  const limit = offsetBy(centre, 0, (frame.height / 2 - lowest) * scale);
+  return point.lat >= limit.lat
+    ? null
+    : { centre: offsetBy(point, 0, (-sheetHeight / 2) * scale), zoom };
+}

@@ -1,0 +1,192 @@
+import { ON_BADGE } from '../../theme/facilities';
+import { mapPalettes } from '../../theme/mapPalettes';
+import { palettes } from '../../theme/palettes';
+import { ZOOMS } from '../camera';
+import type { MapLayer } from '../mapView';
+import { PIN_SIZE } from '../pinLooks';
+import {
+  byZoom,
+  iconLayer,
+  is,
+  labelLayer,
+  textSize,
+  under,
+  type LayerParts,
+  type MapLook,
+} from './parts';
+
+const DOT_SIZE = 10;
+
+export const ICON_SCALE = byZoom(14, 0.66, 17, 1);
+
+/** A count is part of its marker, so it neither scales nor gives way. */
+function countLayer(look: MapLook, parts: LayerParts): MapLayer {
+  return labelLayer(look, {
+    ...parts,
+    layout: {
+      'text-field': ['to-string', ['get', 'count']],
+      'text-size': 13,
+      'text-allow-overlap': true,
+      'text-ignore-placement': true,
+      ...parts.layout,
+    },
+    paint: { 'text-halo-width': 0, ...parts.paint },
+  });
+}
+
+/** A count on the shoulder of an icon that stands for several places. */
+export function tallyLayers(look: MapLook, source: string): MapLayer[] {
+  const { paper, ink } = palettes.light;
+  const shoulder = [15, -8];
+  const shared = {
+    minzoom: ZOOMS.icons,
+    filter: ['all', ['>', ['get', 'count'], 1], ['!', is('form', 'crowd')]],
+  };
+  return [
+    {
+      ...shared,
+      id: `${source}-tally-discs`,
+      type: 'circle',
+      source,
+      paint: {
+        'circle-radius': ['step', ['get', 'count'], 8, 10, 10, 100, 13],
+        'circle-color': paper,
+        'circle-stroke-color': ink,
+        'circle-stroke-width': 1,
+        'circle-translate': shoulder,
+      },
+    },
+    countLayer(look, {
+      ...shared,
+      id: `${source}-tallies`,
+      source: `${source}Labels`,
+      paint: { 'text-color': ink, 'text-translate': shoulder },
+    }),
+  ];
+}
+
+/** Every marker is at least a dot. Far out, icons show where there is room. */
+export function dotLayers({ scheme }: MapLook): MapLayer[] {
+  const isExhibitor = is('kind', 'exhibitor');
+  return [
+    {
+      id: 'pins-dots',
+      type: 'circle',
+      source: 'pins',
+      paint: {
+        'circle-radius': byZoom(
+          ...[14, ['case', isExhibitor, 1, 2]],
+          ...[16, ['case', isExhibitor, 2.4, 4]],
+          ...[18, DOT_SIZE / 2],
+        ),
+        'circle-color': [
+          'case',
+          isExhibitor,
+          palettes[scheme].gumDeep,
+          ['get', 'colour'],
+        ],
+        'circle-stroke-color': palettes.light.paper,
+        'circle-stroke-width': ['case', isExhibitor, 0, 1],
+      },
+    },
+    iconLayer({
+      id: 'pins-far-icons',
+      source: 'pins',
+      maxzoom: ZOOMS.icons,
+      filter: ['all', is('form', 'icon'), ['!', isExhibitor]],
+      layout: {
+        'icon-size': ICON_SCALE,
+        'icon-allow-overlap': false,
+        'symbol-sort-key': ['get', 'rank'],
+      },
+    }),
+  ];
+}
+
+/** Site numbers go above their pins, and names below. */
+export function pinLabelLayers(look: MapLook): MapLayer[] {
+  const source = 'pinsLabels';
+  const above = (pinSize: number): unknown[] => [
+    'literal',
+    [0, -(pinSize / 2 + 1) / textSize(look)],
+  ];
+  const isVenue = is('kind', 'activity');
+  const isEarly = ['any', isVenue, is('form', 'picked')];
+  return [
+    labelLayer(look, {
+      id: 'pins-dot-names',
+      source,
+      minzoom: ZOOMS.names,
+      filter: is('form', 'dot'),
+      layout: { ...under(look, DOT_SIZE), 'text-max-width': 6 },
+    }),
+    labelLayer(look, {
+      id: 'pins-icon-names',
+      source,
+      minzoom: ZOOMS.names,
+      filter: ['all', is('form', 'icon'), ['!', isVenue]],
+      layout: under(look, PIN_SIZE),
+    }),
+    labelLayer(look, {
+      id: 'pins-site-numbers',
+      source,
+      minzoom: ZOOMS.siteNumbers,
+      layout: {
+        'text-field': ['get', 'site'],
+        'text-anchor': 'bottom',
+        'text-offset': [
+          'case',
+          is('form', 'dot'),
+          above(DOT_SIZE),
+          above(PIN_SIZE + 2),
+        ],
+        'text-padding': 1,
+      },
+      paint: { 'text-color': mapPalettes[look.scheme].site.text },
+    }),
+    labelLayer(look, {
+      id: 'pins-early-names',
+      source,
+      minzoom: ZOOMS.sites,
+      filter: isEarly,
+      layout: under(look, PIN_SIZE),
+    }),
+  ];
+}
+
+export function pinIconLayers(look: MapLook): MapLayer[] {
+  const source = 'pins';
+  const layout = {
+    'icon-size': ICON_SCALE,
+    'symbol-sort-key': ['-', 0, ['get', 'rank']],
+  };
+  return [
+    iconLayer({
+      id: 'pins-icons',
+      source,
+      minzoom: ZOOMS.icons,
+      filter: is('form', 'icon'),
+      layout,
+    }),
+    iconLayer({
+      id: 'pins-picked',
+      source,
+      filter: is('form', 'picked'),
+      layout,
+    }),
+    iconLayer({
+      id: 'pins-crowds',
+      source,
+      filter: is('form', 'crowd'),
+      layout: { 'icon-image': 'crowd', 'icon-size': byZoom(14, 0.75, 17, 1) },
+    }),
+    countLayer(look, {
+      id: 'pins-crowd-counts',
+      source: 'pinsLabels',
+      filter: is('form', 'crowd'),
+      layout: { 'text-size': byZoom(14, 13, 17, 15) },
+      paint: { 'text-color': ON_BADGE },
+    }),
+    ...tallyLayers(look, source),
+  ];
+}
