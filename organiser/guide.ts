@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { checkCommand } from './commands/check';
+import { searchCommand } from './commands/search';
 import { explainError } from './userError';
 
 // npm starts a script in the project's root, but paths are the user's own.
@@ -17,6 +18,7 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 new Command('guide')
   .description('Build, check and follow up the visitor guide.')
   .addCommand(checkCommand)
+  .addCommand(searchCommand)
   .parseAsync()
   .catch((error: unknown) => {
     console.error(explainError(error) ?? error);

@@ -1,0 +1,56 @@
+import { foldText } from '../text';
+import { phraseOf, wordsOf, type Phrase } from './words';
+
+export const QUERY_LENGTH = { min: 2, max: 200 };
+
+/** One word of a query. */
+export interface Term {
+  /** Matches any word that starts with it. */
+  typed: string;
+  /** Whole words that also match: its singular, and any respellings. */
+  alternatives: string[];
+}
+
+export interface Query extends Phrase {
+  /** The folded text, for a query whose letters say too little without it. */
+  literal: string | null;
+  /** What a record must have all of, in any order. Longest first. */
+  terms: Term[];
+}
+
+const FILLERS = ['and', 'the', 'site'];
+
+function isFiller(word: string, isLast: boolean): boolean {
+  return FILLERS.includes(word) || (isLast && 'and'.startsWith(word));
+}
+
+function termsOf(words: string[]): Term[] {
+  const telling = words.filter(
+    (word, index) => !isFiller(word, index === words.length - 1),
+  );
+  return (telling.join('').length < QUERY_LENGTH.min ? words : telling)
+    .map((typed) => ({
+      typed,
+      alternatives: /..[^s]s$/.test(typed) ? [typed.slice(0, -1)] : [],
+    }))
+    .sort((a, b) => b.typed.length - a.typed.length);
+}
+
+/** Null when too little is typed. Text past the longest query is ignored. */
+export function parseQuery(text: string): Query | null {
+  const folded = foldText(text.trim().slice(0, QUERY_LENGTH.max));
+  if (Array.from(folded).length < QUERY_LENGTH.min) {
+    return null;
+  }
+  const words = wordsOf(folded);
+  const { letters, breaks } = phraseOf(words);
+  const mostlyPunctuation = letters.length < QUERY_LENGTH.min;
+  // Part of "and" should not find every name that has an ampersand.
+  const partOfAnd = letters === 'an' || letters === 'nd';
+  return {
+    letters,
+    breaks,
+    literal: mostlyPunctuation || partOfAnd ? folded : null,
+    terms: mostlyPunctuation ? [] : termsOf(words),
+  };
+}
