@@ -1,7 +1,13 @@
 import type { FacilityType } from '../domain/facilityTypes';
 import { metresBetween, offsetBy, type LatLng } from '../domain/geo';
 import type { Guide } from '../domain/Guide';
-import { sitesOf, type PlaceRef, type Spot } from '../domain/places';
+import {
+  sitesOf,
+  type PlaceKind,
+  type PlaceRef,
+  type Spot,
+} from '../domain/places';
+import { countOf } from '../domain/text';
 import type { PinSymbol } from './pinLooks';
 
 /** What a chip above the map switches on and off. */
@@ -125,4 +131,19 @@ export function formOf({ pins }: Marker): MarkerForm {
     return 'crowd';
   }
   return pins.length === 1 && pins[0].kind === 'exhibitor' ? 'dot' : 'icon';
+}
+
+const KIND_WORDS: Record<PlaceKind, [one: string, many?: string]> = {
+  exhibitor: ['exhibitor'],
+  facility: ['facility', 'facilities'],
+  activity: ['activity', 'activities'],
+  spot: ['saved spot'],
+};
+
+/** "104 exhibitors", or "3 places" for a mixture. */
+export function tallyOf(pins: readonly Pin[]): string {
+  const [{ kind }] = pins;
+  return pins.every((pin) => pin.kind === kind)
+    ? countOf(pins.length, ...KIND_WORDS[kind])
+    : countOf(pins.length, 'place');
 }
