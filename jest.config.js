@@ -11,21 +11,39 @@ const untranspiled = [
   'mobx',
   'uuid',
 ];
+const transformIgnorePatterns = [`node_modules/(?!${untranspiled.join('|')})`];
+
+const reactNative = {
+  preset: '@react-native/jest-preset',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  transformIgnorePatterns,
+};
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...reactNative,
       displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/__tests__/{app,native}/**/*.test.{ts,tsx}'],
-      transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+      testMatch: ['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...reactNative,
+      displayName: platform,
+      haste: {
+        defaultPlatform: platform,
+        platforms: ['android', 'ios', 'native'],
+      },
+      testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+    })),
     {
       displayName: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(app|native)/'],
-      transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+      transformIgnorePatterns,
     },
   ],
 };
