@@ -1,16 +1,8 @@
 import type { Services } from '../../src/services';
-import type { Clock } from '../../src/services/system';
+import { realClock } from '../realClock';
 import { createContentSource } from './contentSource';
 import { createFeedbackSender } from './feedbackSender';
 import type { Transport } from './request';
-
-const realClock: Clock = {
-  now: () => Date.now(),
-  after(milliseconds, task) {
-    const timer = setTimeout(task, milliseconds);
-    return () => clearTimeout(timer);
-  },
-};
 
 /** The clients for the event's host, whose files are under `baseUrl`. */
 export function createHttpServices(
