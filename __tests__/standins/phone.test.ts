@@ -63,6 +63,7 @@ test('a notification is delivered on time though the app is not running', async 
   await expect(
     app.notifications.schedule({ ...reminder, at: eventTime('09:00') }),
   ).rejects.toThrow('future');
+  await app.notifications.request();
   await app.notifications.schedule({ ...reminder, at: eventTime('11:00') });
   phone.kill();
 

@@ -3,7 +3,7 @@ import {
   turnBetween,
   type LatLng,
 } from '../../../src/domain/geo';
-import { earthFieldAt } from '../../../src/domain/heading/earthField';
+import { earthFieldAt, partsOf } from '../../../src/domain/heading/earthField';
 
 /** East, north and up in the world; x, y and z in the phone. */
 export type Vector = readonly [number, number, number];
@@ -61,13 +61,10 @@ export function turnTowards(
 
 /** The Earth's field, in µT. */
 export function earthField(place: LatLng, instant: number): Vector {
-  const { declination, dip, strength } = earthFieldAt(place, instant);
-  const level = strength * Math.cos(dip * RADIANS_PER_DEGREE);
-  return [
-    level * Math.sin(declination * RADIANS_PER_DEGREE),
-    level * Math.cos(declination * RADIANS_PER_DEGREE),
-    -strength * Math.sin(dip * RADIANS_PER_DEGREE),
-  ];
+  const field = earthFieldAt(place, instant);
+  const { horizontal, vertical } = partsOf(field);
+  const angle = field.declination * RADIANS_PER_DEGREE;
+  return [horizontal * Math.sin(angle), horizontal * Math.cos(angle), vertical];
 }
 
 /** What a row of machinery adds, in µT, wavering as the visitor sways. */
