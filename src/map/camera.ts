@@ -17,19 +17,20 @@ export interface Frame {
 
 /** Where each level of detail begins. A point is about a metre at 16. */
 export const ZOOMS = {
-  sites: 15.8,
-  icons: 16.5,
-  siteNumbers: 17.2,
-  names: 18,
+  lanes: 15.2,
+  sites: 15.6,
+  icons: 16.2,
+  siteNumbers: 16.9,
+  names: 17.7,
   closest: 20,
   /** Close enough to count sites, with the nearest lanes in view. */
-  place: 17.6,
-  /** A couple of minutes' walk across. */
-  surroundings: 16.8,
+  place: 17.2,
+  /** A few minutes' walk across. */
+  surroundings: 16.6,
 };
 
 const METRES_PER_POINT_AT_ZOOM_0 = 40_075_017 / 512;
-const FRAME_MARGIN = 28;
+const FRAME_MARGIN = 18;
 const SMALLEST_FRAME = { width: 220, height: 220 };
 
 /** How far a pin keeps from a sheet, so that its label shows too. */
@@ -75,6 +76,15 @@ export function viewpointOver(
   );
   const zoom = Math.log2(metresPerPoint(0, lat) / needed);
   return { centre: { lat, lng }, zoom: Math.min(zoom, maxZoom) };
+}
+
+/** All of the stands, or the middle of a site too large to be read whole. */
+export function openingViewpoint(
+  stands: readonly LatLng[],
+  frame: Frame,
+): Viewpoint {
+  const { centre, zoom } = viewpointOver(stands, frame, ZOOMS.surroundings);
+  return { centre, zoom: Math.max(zoom, ZOOMS.lanes) };
 }
 
 /** Keeps the camera over the offline pack, and any points beyond it. */

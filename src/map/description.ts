@@ -1,5 +1,10 @@
 import type { MapLook } from './layers/parts';
-import { dotLayers, pinIconLayers, pinLabelLayers } from './layers/pins';
+import {
+  dotLayer,
+  farIconLayer,
+  pinIconLayers,
+  pinLabelLayers,
+} from './layers/pins';
 import { planLabelLayers, planLayers } from './layers/plan';
 import { visitorLayers } from './layers/visitor';
 import type { MapLayer, MapSource } from './mapView';
@@ -28,11 +33,18 @@ export const BLANK_SOURCES: MapSources = {
 
 /** Bottom first. A higher layer also wins when labels compete for room. */
 export function mapLayers(look: MapLook): MapLayer[] {
+  const names = planLabelLayers(look);
   return [
     ...planLayers(look),
-    ...dotLayers(look),
+    dotLayer(look),
+    names.repeatedBlocks,
+    names.minor,
+    farIconLayer('other'),
     ...pinLabelLayers(look),
-    ...planLabelLayers(look),
+    names.lanes,
+    names.blocks,
+    farIconLayer('essential'),
+    names.landmarks,
     ...pinIconLayers(look),
     ...visitorLayers(look),
   ];

@@ -13,6 +13,29 @@ export const PIN_LOOKS = {
 
 export type PinSymbol = keyof typeof PIN_LOOKS;
 
+/** Which icons are kept when they crowd each other, far out. */
+export const PRECEDENCE: readonly PinSymbol[] = [
+  'car',
+  'spot',
+  'firstAid',
+  'gate',
+  'info',
+  'toilet',
+  'lostChildren',
+  'parking',
+  'shuttle',
+  'food',
+  'water',
+  'drinks',
+  'parentsRoom',
+  'atm',
+  'activity',
+  'exhibitor',
+];
+
+/** Icons down to this rank are kept even at the cost of a lane's name. */
+export const LAST_ESSENTIAL_RANK = PRECEDENCE.indexOf('toilet');
+
 /** `crowd` is a blank disc, for a count to be written on. */
 export type MapImageName =
   PinSymbol | `${PinSymbol}Selected` | 'crowd' | 'star';

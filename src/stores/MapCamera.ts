@@ -1,5 +1,11 @@
 import type { LatLng } from '../domain/geo';
-import { viewpointClearOf, viewpointOver, type Frame } from '../map/camera';
+import type { Guide } from '../domain/Guide';
+import {
+  openingViewpoint,
+  viewpointClearOf,
+  viewpointOver,
+  type Frame,
+} from '../map/camera';
 import type { CameraRequest, Viewpoint } from '../map/mapView';
 import { observeStore } from './support';
 
@@ -20,14 +26,16 @@ export class MapCamera {
   private animated = false;
   private rested: Viewpoint | null = null;
 
-  constructor(private readonly site: { readonly overview: Aim }) {
+  constructor(private readonly site: { readonly guide: Guide }) {
     observeStore(this);
   }
 
   get request(): CameraRequest {
-    const { serial, animated } = this;
-    const { points, maxZoom } = this.aim ?? this.site.overview;
-    return { ...viewpointOver(points, this.frame, maxZoom), serial, animated };
+    const { aim, frame, serial, animated } = this;
+    const viewpoint = aim
+      ? viewpointOver(aim.points, frame, aim.maxZoom)
+      : openingViewpoint(this.site.guide.content.exhibitors, frame);
+    return { ...viewpoint, serial, animated };
   }
 
   /** Where the visitor left it, or else where it is heading. */
@@ -46,7 +54,7 @@ export class MapCamera {
     this.rested = viewpoint;
   }
 
-  /** No points means the whole site. */
+  /** No points means the opening view. */
   jumpOver(points: readonly LatLng[], maxZoom: number): void {
     this.move(points.length > 0 ? { points, maxZoom } : null, false);
   }

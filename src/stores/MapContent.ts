@@ -1,7 +1,7 @@
 import { computed } from 'mobx';
 import type { Guide } from '../domain/Guide';
 import type { Place } from '../domain/places';
-import { ZOOMS, cameraLimits } from '../map/camera';
+import { cameraLimits } from '../map/camera';
 import { BLANK_SOURCES, type MapSources } from '../map/description';
 import type { CameraLimits, MapSource } from '../map/mapView';
 import {
@@ -69,10 +69,6 @@ export class MapContent {
 
   get spotMarkers(): Marker[] {
     return gatherMarkers(this.stores.spots.all.map(pinOfSpot));
-  }
-
-  get overview(): { points: Marker[]; maxZoom: number } {
-    return { points: this.markers, maxZoom: ZOOMS.surroundings };
   }
 
   get limits(): CameraLimits {

@@ -3,7 +3,7 @@ import { mapPalettes } from '../../theme/mapPalettes';
 import { palettes } from '../../theme/palettes';
 import { ZOOMS } from '../camera';
 import type { MapLayer } from '../mapView';
-import { PIN_SIZE } from '../pinLooks';
+import { LAST_ESSENTIAL_RANK, PIN_SIZE } from '../pinLooks';
 import {
   byZoom,
   iconLayer,
@@ -11,6 +11,7 @@ import {
   labelLayer,
   textSize,
   under,
+  type Expression,
   type LayerParts,
   type MapLook,
 } from './parts';
@@ -65,42 +66,53 @@ export function tallyLayers(look: MapLook, source: string): MapLayer[] {
   ];
 }
 
-/** Every marker is at least a dot. Far out, icons show where there is room. */
-export function dotLayers({ scheme }: MapLook): MapLayer[] {
-  const isExhibitor = is('kind', 'exhibitor');
-  return [
-    {
-      id: 'pins-dots',
-      type: 'circle',
-      source: 'pins',
-      paint: {
-        'circle-radius': byZoom(
-          ...[14, ['case', isExhibitor, 1, 2]],
-          ...[16, ['case', isExhibitor, 2.4, 4]],
-          ...[18, DOT_SIZE / 2],
-        ),
-        'circle-color': [
-          'case',
-          isExhibitor,
-          palettes[scheme].gumDeep,
-          ['get', 'colour'],
-        ],
-        'circle-stroke-color': palettes.light.paper,
-        'circle-stroke-width': ['case', isExhibitor, 0, 1],
-      },
-    },
-    iconLayer({
-      id: 'pins-far-icons',
-      source: 'pins',
-      maxzoom: ZOOMS.icons,
-      filter: ['all', is('form', 'icon'), ['!', isExhibitor]],
-      layout: {
-        'icon-size': ICON_SCALE,
-        'icon-allow-overlap': false,
-        'symbol-sort-key': ['get', 'rank'],
-      },
-    }),
+/** Every marker is at least a dot, whatever else there is no room for. */
+export function dotLayer({ scheme }: MapLook): MapLayer {
+  const ifExhibitor = (exhibitor: unknown, other: unknown): Expression => [
+    'case',
+    is('kind', 'exhibitor'),
+    exhibitor,
+    other,
   ];
+  return {
+    id: 'pins-dots',
+    type: 'circle',
+    source: 'pins',
+    paint: {
+      'circle-radius': byZoom(
+        14,
+        ifExhibitor(0.7, 1.5),
+        16,
+        ifExhibitor(2.2, 3.5),
+        18,
+        DOT_SIZE / 2,
+      ),
+      'circle-color': ifExhibitor(palettes[scheme].gumDeep, ['get', 'colour']),
+      'circle-opacity': byZoom(14.5, ifExhibitor(0.5, 1), 16, 1),
+      'circle-stroke-color': palettes.light.paper,
+      'circle-stroke-width': ifExhibitor(0, 0.75),
+    },
+  };
+}
+
+/** Far out, an icon shows only where there is room for it. */
+export function farIconLayer(tier: 'essential' | 'other'): MapLayer {
+  const rank = [
+    tier === 'essential' ? '<=' : '>',
+    ['get', 'rank'],
+    LAST_ESSENTIAL_RANK,
+  ];
+  return iconLayer({
+    id: `pins-far-${tier}-icons`,
+    source: 'pins',
+    maxzoom: ZOOMS.icons,
+    filter: ['all', is('form', 'icon'), ['!', is('kind', 'exhibitor')], rank],
+    layout: {
+      'icon-size': ICON_SCALE,
+      'icon-allow-overlap': false,
+      'symbol-sort-key': ['get', 'rank'],
+    },
+  });
 }
 
 /** Site numbers go above their pins, and names below. */
@@ -147,7 +159,7 @@ export function pinLabelLayers(look: MapLook): MapLayer[] {
     labelLayer(look, {
       id: 'pins-early-names',
       source,
-      minzoom: ZOOMS.sites,
+      minzoom: ZOOMS.lanes,
       filter: isEarly,
       layout: under(look, PIN_SIZE),
     }),

@@ -10,6 +10,7 @@ import {
   textSize,
   toScale,
   type Expression,
+  type LayerParts,
   type MapLook,
 } from './parts';
 
@@ -26,7 +27,7 @@ const LAND = [
 const AREAS = [...LAND, 'site', 'building'] as const;
 
 /** How much of the base map our ground hides: with a site plan, and without. */
-const GROUND_OPACITY = { light: [0.8, 0.2], dark: [0.93, 0.78] };
+const GROUND_OPACITY = { light: [0.8, 0.2], dark: [0.93, 0.84] };
 
 function tinted(
   { scheme }: MapLook,
@@ -124,62 +125,61 @@ export function planLayers(look: MapLook): MapLayer[] {
   ];
 }
 
-/** Names on the plan. Where two compete for room, the later layer has it. */
-export function planLabelLayers(look: MapLook): MapLayer[] {
-  const source = 'planLabels';
-  const paint = { 'text-color': tinted(look, 'text') };
+type PlanLabel = 'landmarks' | 'lanes' | 'blocks' | 'repeatedBlocks' | 'minor';
+
+export function planLabelLayers(look: MapLook): Record<PlanLabel, MapLayer> {
+  const names = (id: string, parts: Partial<LayerParts>): MapLayer =>
+    labelLayer(look, {
+      id: `plan-${id}-names`,
+      source: 'planLabels',
+      paint: { 'text-color': tinted(look, 'text') },
+      ...parts,
+    });
   const atPoints = (...kinds: string[]): Expression => [
     'all',
     shaped('Point'),
     is('kind', ...kinds),
   ];
+  const growing = (from: number, to: number, size: number): Expression =>
+    byZoom(from, textSize(look), to, textSize(look, size));
   const besideAnyPin = {
     'symbol-sort-key': ['get', 'rank'],
     'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
-    'text-radial-offset': byZoom(15, 1.3, 17, 1.7),
+    'text-radial-offset': byZoom(14, 1.5, 16, 2.1),
     'text-max-width': 7,
+    'text-padding': 1,
   };
-  return [
-    labelLayer(look, {
-      id: 'plan-minor-names',
-      source,
-      minzoom: ZOOMS.sites,
-      filter: atPoints('other', 'water', 'lane'),
-      layout: besideAnyPin,
-      paint,
+  const blocks = {
+    maxzoom: ZOOMS.siteNumbers,
+    layout: { 'text-size': growing(15, 17, 20), 'text-padding': 0 },
+  };
+  return {
+    landmarks: names('landmark', {
+      filter: atPoints('building', 'arena', 'parking', 'label'),
+      layout: { ...besideAnyPin, 'text-size': growing(16, 18, 16) },
     }),
-    labelLayer(look, {
-      id: 'plan-lane-names',
-      source,
+    lanes: names('lane', {
       filter: shaped('LineString'),
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 220,
-        'text-letter-spacing': 0.04,
-        'text-size': byZoom(16, textSize(look), 19, textSize(look, 16)),
+        'symbol-spacing': byZoom(14, 120, 17, 200),
+        'text-letter-spacing': 0.03,
+        'text-padding': 0,
+        'text-size': growing(16, 19, 16),
       },
-      paint,
     }),
-    labelLayer(look, {
-      id: 'plan-landmark-names',
-      source,
-      filter: atPoints('building', 'arena', 'parking', 'label'),
-      layout: {
-        ...besideAnyPin,
-        'text-size': byZoom(16, textSize(look), 18, textSize(look, 16)),
-      },
-      paint,
+    blocks: names('block', {
+      ...blocks,
+      filter: [...atPoints('block'), ['!', ['get', 'repeat']]],
     }),
-    labelLayer(look, {
-      id: 'plan-block-names',
-      source,
-      maxzoom: ZOOMS.siteNumbers,
-      filter: atPoints('block'),
-      layout: {
-        'symbol-sort-key': ['get', 'rank'],
-        'text-size': byZoom(14, textSize(look), 17, textSize(look, 22)),
-      },
-      paint,
+    repeatedBlocks: names('repeated-block', {
+      ...blocks,
+      minzoom: ZOOMS.sites,
+      filter: [...atPoints('block'), ['get', 'repeat']],
     }),
-  ];
+    minor: names('minor', {
+      filter: atPoints('other', 'water', 'lane'),
+      layout: besideAnyPin,
+    }),
+  };
 }

@@ -3,7 +3,7 @@ import { foldText } from '../../domain/text';
 import { ZOOMS, metresPerPoint } from '../camera';
 import type { MapSource } from '../mapView';
 import { formOf, type Marker, type Pin } from '../markers';
-import { PIN_LOOKS, type PinSymbol } from '../pinLooks';
+import { PIN_LOOKS, PRECEDENCE, type PinSymbol } from '../pinLooks';
 import { labelText, pointAt, sourceOf } from './points';
 
 // Text has sources of its own throughout: Mapbox draws nothing of a source
@@ -12,26 +12,6 @@ export type Labelled<Name extends string> = Record<
   Name | `${Name}Labels`,
   MapSource
 >;
-
-/** Which icons are kept when they crowd each other, far out. */
-const PRECEDENCE: readonly PinSymbol[] = [
-  'car',
-  'spot',
-  'firstAid',
-  'gate',
-  'info',
-  'toilet',
-  'lostChildren',
-  'parking',
-  'shuttle',
-  'food',
-  'water',
-  'drinks',
-  'parentsRoom',
-  'atm',
-  'activity',
-  'exhibitor',
-];
 
 function rankOf({ pins }: Marker): number {
   return pins.reduce(

@@ -1,5 +1,6 @@
 import type { Feature, Position } from 'geojson';
 import type { SitePlan, SitePlanFeature } from '../../domain/bundle/sitePlan';
+import { groupInto } from '../../domain/collections';
 import type { LatLng } from '../../domain/geo';
 import { foldText } from '../../domain/text';
 import type { MapSource } from '../mapView';
@@ -47,8 +48,12 @@ function spotsInside(rings: Position[][]): LabelSpot[] {
 }
 
 /** A map library would repeat an area's name in every tile that it touches. */
-function labelsOf({ geometry, properties }: SitePlanFeature): Feature[] {
+function labelsOf(
+  { geometry, properties }: SitePlanFeature,
+  repeat: boolean,
+): Feature[] {
   const label = {
+    repeat,
     kind: properties.kind,
     name: labelText(properties.name ?? ''),
   };
@@ -79,6 +84,16 @@ export function namesOnPlan(plan: SitePlan | null): Set<string> {
   );
 }
 
+/** A row of blocks may share one letter, which far out is written only once. */
+function labelsOn(plan: SitePlan | null): Feature[] {
+  const byName = groupInto(labelled(plan), ({ properties }) => [
+    `${properties.kind} ${properties.name}`,
+  ]);
+  return [...byName.values()].flatMap((namesakes) =>
+    namesakes.flatMap((feature, index) => labelsOf(feature, index > 0)),
+  );
+}
+
 export function planSources(plan: SitePlan | null): PlanSources {
   const features = plan?.features ?? [];
   return {
@@ -90,6 +105,6 @@ export function planSources(plan: SitePlan | null): PlanSources {
       },
     ]),
     plan: sourceOf(features),
-    planLabels: sourceOf(labelled(plan).flatMap(labelsOf)),
+    planLabels: sourceOf(labelsOn(plan)),
   };
 }
