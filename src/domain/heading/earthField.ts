@@ -1,5 +1,5 @@
 import { magneticField, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
-import type { LatLng } from '../geo';
+import { RADIANS_PER_DEGREE, type LatLng } from '../geo';
 
 export interface EarthField {
   /** Degrees by which magnetic north lies east of true north. */
@@ -23,4 +23,17 @@ export function earthFieldAt({ lat, lng }: LatLng, time: number): EarthField {
   );
   const { declination, inclination, f } = magneticField(lat, lng, 0, year);
   return { declination, dip: inclination, strength: f / 1000 };
+}
+
+/** The field towards magnetic north and upwards, in µT. */
+export interface FieldParts {
+  horizontal: number;
+  vertical: number;
+}
+
+export function partsOf({ dip, strength }: EarthField): FieldParts {
+  return {
+    horizontal: strength * Math.cos(dip * RADIANS_PER_DEGREE),
+    vertical: -strength * Math.sin(dip * RADIANS_PER_DEGREE),
+  };
 }

@@ -1,0 +1,80 @@
+import { partsOf, type EarthField } from './earthField';
+import type { Estimate } from './estimate';
+import { GyroCompass } from './GyroCompass';
+import { PlainCompass } from './PlainCompass';
+import type { MotionSample, SystemHeading } from './samples';
+import { dot, ZERO } from './vector';
+
+/** What the visitor can do about a heading that is in doubt. */
+export type CalibrationHint = 'turnAround' | 'stepAway';
+
+export interface HeadingReading {
+  /** Degrees clockwise from magnetic north. */
+  magnetic: number;
+  hint: CalibrationHint | null;
+}
+
+/** Degrees of possible error at which doubt begins, and at which it ends. */
+const DOUBT_ABOVE = 30;
+const TRUST_BELOW = 25;
+
+/** A sensor that is starting up may report nothing but zeros. */
+function isUsable(sample: MotionSample): boolean {
+  const size = dot(sample, sample);
+  return (
+    Number.isFinite(size + sample.time) &&
+    (size > 0 || sample.sensor === 'gyroscope')
+  );
+}
+
+/** Turns a stream of sensor samples into a heading, and says when to doubt it. */
+export class HeadingEstimator {
+  private readonly fieldIsRaw: boolean;
+  private readonly gyroCompass: GyroCompass;
+  private readonly plainCompass: PlainCompass;
+  private inDoubt = false;
+
+  constructor(earth: EarthField, fieldIsRaw: boolean) {
+    const parts = partsOf(earth);
+    this.fieldIsRaw = fieldIsRaw;
+    this.plainCompass = new PlainCompass(parts);
+    this.gyroCompass = new GyroCompass({
+      ...parts,
+      offset: fieldIsRaw ? null : ZERO,
+    });
+  }
+
+  add(sample: MotionSample): void {
+    if (isUsable(sample)) {
+      this.gyroCompass.add(sample);
+      this.plainCompass.add(sample);
+    }
+  }
+
+  /**
+   * The heading now, or null before there is one. The operating system's, where
+   * there is one, stands in while ours is in doubt.
+   */
+  read(system: SystemHeading | null = null): HeadingReading | null {
+    const own = this.gyroCompass.estimate() ?? this.plainEstimate();
+    if (own) {
+      this.inDoubt = own.accuracy > (this.inDoubt ? TRUST_BELOW : DOUBT_ABOVE);
+      if (!this.inDoubt) {
+        return { magnetic: own.magnetic, hint: null };
+      }
+    }
+    const hint = own?.nearSteel ? 'stepAway' : 'turnAround';
+    if (system && (!own || system.accuracy < own.accuracy)) {
+      const isSound = system.accuracy <= DOUBT_ABOVE && !own?.nearSteel;
+      return { magnetic: system.magnetic, hint: isSound ? null : hint };
+    }
+    return own && { magnetic: own.magnetic, hint };
+  }
+
+  private plainEstimate(): Estimate | null {
+    const estimate = this.plainCompass.estimate();
+    return estimate && this.fieldIsRaw
+      ? { ...estimate, accuracy: Infinity, nearSteel: false }
+      : estimate;
+  }
+}
