@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { checkCommand } from './commands/check';
+import { feedbackCommand } from './commands/feedback';
 import { searchCommand } from './commands/search';
 import { explainError } from './userError';
 
@@ -19,6 +20,7 @@ new Command('guide')
   .description('Build, check and follow up the visitor guide.')
   .addCommand(checkCommand)
   .addCommand(searchCommand)
+  .addCommand(feedbackCommand)
   .parseAsync()
   .catch((error: unknown) => {
     console.error(explainError(error) ?? error);
