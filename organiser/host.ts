@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { SECOND } from '../src/domain/time';
 import { createServer } from './server';
 import type { HostFolders } from './server/folders';
+import { parsePort } from './server/port';
+import { UserError, explainError } from './userError';
 
 interface HostOptions extends HostFolders {
   port: number;
@@ -13,20 +15,13 @@ interface HostOptions extends HostFolders {
 /** How long requests under way get to finish when the host is stopped. */
 const CLOSING_TIME = 5 * SECOND;
 
-function parsePort(text: string): number {
-  if (!/^\d+$/.test(text) || Number(text) > 65_535) {
-    throw new InvalidArgumentError('Give a whole number from 0 to 65535.');
-  }
-  return Number(text);
-}
-
 async function serve({ port, host, ...folders }: HostOptions): Promise<void> {
   const server = await createServer(folders, (failure) =>
     console.error(`${new Date().toISOString()} ${failure}`),
   );
   const address = await server.listen({ port, host }).catch((error) => {
     throw error.code === 'EADDRINUSE'
-      ? new Error(`Port ${port} is in use. Choose another with --port.`)
+      ? new UserError(`Port ${port} is in use. Choose another with --port.`)
       : error;
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -47,6 +42,9 @@ async function serve({ port, host, ...folders }: HostOptions): Promise<void> {
   }
 }
 
+// npm starts a script in the project's root, but paths are the user's own.
+process.chdir(process.env.INIT_CWD ?? '.');
+
 const program: Command = new Command('host')
   .description('Serve the published guide, and take visitors’ feedback.')
   .requiredOption('--content <dir>', 'the folder that "guide build" wrote')
@@ -57,4 +55,4 @@ const program: Command = new Command('host')
 
 program
   .parseAsync()
-  .catch((error: Error) => program.error(`error: ${error.message}`));
+  .catch((error: Error) => program.error(explainError(error) ?? error.message));

@@ -1,22 +1,15 @@
-import {
-  mkdirSync,
-  mkdtempSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { readFeedback } from '../../organiser/feedback/folder';
 import { createServer } from '../../organiser/server';
 import type { HostFolders } from '../../organiser/server/folders';
-import { DEFAULT_MAP_PACK_FILE } from '../../src/domain/bundle/hostFiles';
 import type { BundleFile } from '../../src/domain/bundle/schema';
 import { SAMPLE_FILES } from '../sample/files';
+import { writeContent } from './content';
 import { addControls, type HostControls } from './controls';
 import { addFaults, isFromApp, pathOf } from './faults';
-import { invalidAfter, newerThan, versionOf } from './offers';
+import { invalidAfter, newerThan } from './offers';
 import { DEFAULT_SWITCHES, type HostSwitches } from './switches';
 
 export interface DevHostOptions {
@@ -51,20 +44,6 @@ function offersFor({
     newer,
     invalid: () => invalidAfter(newer()),
   };
-}
-
-function writeContent(folder: string, bundle: BundleFile): void {
-  const version = versionOf(bundle);
-  const name = `bundle-${version}.json`;
-  Object.entries({
-    [name]: bundle,
-    'map-pack.json': DEFAULT_MAP_PACK_FILE,
-    'version.json': { version, bundle: name },
-  }).forEach(([file, json]) => {
-    // Renamed into place, so that a download under way stays whole.
-    writeFileSync(join(folder, '.next'), JSON.stringify(json));
-    renameSync(join(folder, '.next'), join(folder, file));
-  });
 }
 
 function createControls(

@@ -2,6 +2,7 @@ import { constants, existsSync, realpathSync, statSync } from 'node:fs';
 import { access, mkdir } from 'node:fs/promises';
 import { basename, dirname, join, resolve, sep } from 'node:path';
 import { sweepDrafts } from '../feedback/folder';
+import { refuse } from '../userError';
 
 export interface HostFolders {
   /** The published files, which anyone may read. */
@@ -22,23 +23,17 @@ export async function prepareFolders(given: HostFolders): Promise<HostFolders> {
   const content = realLocation(resolve(given.content));
   const feedback = realLocation(resolve(given.feedback));
   if (!existsSync(content) || !statSync(content).isDirectory()) {
-    throw new Error(
+    refuse(
       `The content folder ${given.content} is not a folder that exists. Give the folder that "guide build" wrote.`,
     );
   }
   if (join(feedback, sep).startsWith(join(content, sep))) {
-    throw new Error(
+    refuse(
       `The feedback folder ${given.feedback} is inside the content folder, which is public. Choose one outside it.`,
     );
   }
-  try {
-    await mkdir(feedback, { recursive: true, mode: 0o700 });
-    await access(feedback, constants.W_OK);
-    await sweepDrafts(feedback);
-  } catch (error) {
-    throw new Error(
-      `The feedback folder ${given.feedback} cannot be written to: ${(error as Error).message}`,
-    );
-  }
+  await mkdir(feedback, { recursive: true, mode: 0o700 });
+  await access(feedback, constants.W_OK);
+  await sweepDrafts(feedback);
   return { content, feedback };
 }
