@@ -1,45 +1,35 @@
 import { observable } from 'mobx';
-import { offsetBy, padBounds } from '../../src/domain/geo';
+import { padBounds } from '../../src/domain/geo';
 import { Guide } from '../../src/domain/Guide';
 import { MapStore } from '../../src/stores/MapStore';
+import {
+  CENTRE,
+  aFacility,
+  anActivity,
+  anExhibitor,
+  at,
+} from '../support/bundles';
 
-export const CENTRE = { lat: -35.1, lng: 147 };
+export { CENTRE, at };
+
 export const MAP_BOUNDS = padBounds(
   { minLat: -35.1, maxLat: -35.1, minLng: 147, maxLng: 147 },
   600,
 );
 
-/** Metres east and north of the centre. */
-export const at = (east: number, north: number) =>
-  offsetBy(CENTRE, east, north);
+export const exhibitor = (id, point, more = {}) =>
+  anExhibitor(`Exhibitor ${id}`, {
+    id,
+    siteNumber: `S ${id}`,
+    ...point,
+    ...more,
+  });
 
-export const exhibitor = (id, point, more = {}) => ({
-  id,
-  name: `Exhibitor ${id}`,
-  siteNumber: `S ${id}`,
-  categoryIds: [],
-  description: '',
-  ...point,
-  ...more,
-});
+export const facility = (id, type, point) =>
+  aFacility(`Facility ${id}`, type, { id, ...point });
 
-export const facility = (id, type, point) => ({
-  id,
-  type,
-  name: `Facility ${id}`,
-  ...point,
-});
-
-export const activity = (id, point, more = {}) => ({
-  id,
-  title: `Activity ${id}`,
-  locationName: 'Main Arena',
-  day: '2027-09-21',
-  start: '10:00',
-  end: '11:00',
-  ...point,
-  ...more,
-});
+export const activity = (id, point, more = {}) =>
+  anActivity(`Activity ${id}`, { id, ...point, ...more });
 
 export const spot = (id, point) => ({
   id,
