@@ -1,7 +1,7 @@
 /** Each layer of `src/` and the layers that it may import besides its own. */
 const layers = {
   domain: [],
-  theme: [],
+  theme: ['domain'],
   services: ['domain'],
   storage: ['domain', 'services'],
   map: ['domain', 'theme', 'assets'],
