@@ -77,7 +77,7 @@ export type FeedbackPost = z.output<typeof feedbackPostSchema>;
 export type FeedbackStatus = 'queued' | 'sending' | 'sent' | 'failed';
 
 /** The form while it is being filled in, valid or not. */
-export interface FeedbackDraft {
+export interface FeedbackFields {
   topic: FeedbackTopic;
   exhibitorId: string | null;
   rating: number | null;
@@ -86,8 +86,18 @@ export interface FeedbackDraft {
   contact: string;
 }
 
+/** Its id becomes the item's, so submitting it twice makes one item. */
+export interface FeedbackDraft {
+  id: string;
+  eventKey: number;
+  fields: FeedbackFields;
+  editedAt: number;
+}
+
 /** An item of the outbox. */
 export interface Feedback extends FeedbackPost {
+  /** Kept here because the exhibitor may leave the guide. */
+  exhibitorName: string | null;
   status: FeedbackStatus;
   attempts: number;
   /** Epoch milliseconds; null when it is due at once, or not queued. */

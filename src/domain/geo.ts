@@ -82,3 +82,10 @@ export function isInside(point: LatLng, bounds: Bounds): boolean {
     point.lng <= bounds.maxLng
   );
 }
+
+export function encloses(outer: Bounds, inner: Bounds): boolean {
+  return (
+    isInside({ lat: inner.minLat, lng: inner.minLng }, outer) &&
+    isInside({ lat: inner.maxLat, lng: inner.maxLng }, outer)
+  );
+}

@@ -14,6 +14,8 @@ export interface Spot extends LatLng {
   savedAt: number;
 }
 
+export const CAR_ID = 'car';
+
 export type PlaceKind = 'exhibitor' | 'facility' | 'activity' | 'spot';
 
 /** Names anything that can be walked to. Routes carry these. */

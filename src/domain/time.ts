@@ -3,7 +3,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const WEEKDAYS = [
+export const WEEKDAYS = [
   'Sunday',
   'Monday',
   'Tuesday',
@@ -12,7 +12,7 @@ const WEEKDAYS = [
   'Friday',
   'Saturday',
 ];
-const MONTHS = [
+export const MONTHS = [
   'January',
   'February',
   'March',

@@ -1,3 +1,4 @@
+import { compareActivities } from '../schedule/timing';
 import { compareText, sortByName } from '../text';
 import {
   placeIn,
@@ -8,7 +9,6 @@ import {
 import { pruneRecords, type PrunedRecords } from './prune';
 import {
   bundleSchema,
-  type Activity,
   type EventDay,
   type GuideContent,
   type ParsedBundle,
@@ -130,14 +130,6 @@ function tooLittleLeft(
   return kept.exhibitors.length === 0
     ? rejection('exhibitors', 'has no exhibitor inside mapBounds')
     : null;
-}
-
-function compareActivities(a: Activity, b: Activity): number {
-  return (
-    compareText(a.day, b.day) ||
-    compareText(a.start, b.start) ||
-    compareText(a.title, b.title)
-  );
 }
 
 /** Decides what a phone keeps of a parsed bundle. Never throws. */

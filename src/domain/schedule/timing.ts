@@ -1,5 +1,6 @@
 import type { Activity } from '../bundle/schema';
 import type { EventCalendar } from '../EventCalendar';
+import { compareText } from '../text';
 import { MINUTE, addDays, dateLabel, timeLabel } from '../time';
 
 export type ActivityTimes = Pick<Activity, 'day' | 'start' | 'end'>;
@@ -20,6 +21,14 @@ export function isAllDay({ start, end }: ActivityTimes): boolean {
 /** An end equal to the start means that only a start was given. */
 export function hasEnd({ start, end }: ActivityTimes): boolean {
   return start !== end;
+}
+
+export function compareActivities(a: Activity, b: Activity): number {
+  return (
+    compareText(a.day, b.day) ||
+    compareText(a.start, b.start) ||
+    compareText(a.title, b.title)
+  );
 }
 
 export function spanOf(times: ActivityTimes, calendar: EventCalendar): Span {
