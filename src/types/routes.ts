@@ -22,6 +22,7 @@ export type StackRoutes = {
   Feedback: { exhibitorId: string } | undefined;
   MyFeedback: undefined;
   Spots: undefined;
+  Spot: { id: string };
   /** Saves where the visitor is, or lets them place the pin by hand. */
   SaveSpot: { isCar: boolean; byHand?: boolean };
   Notices: undefined;
@@ -32,3 +33,10 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
+
+export const DETAIL_ROUTES = {
+  exhibitor: 'Exhibitor',
+  activity: 'Activity',
+  facility: 'Facility',
+  spot: 'Spot',
+} as const;
