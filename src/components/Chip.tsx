@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { radius, space, themedStyles } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Type } from './Type';
+
+interface Props extends TapProps {
+  /** `radio` for one of several, `checkbox` for a toggle, `button` for neither. */
+  role?: 'radio' | 'checkbox' | 'button';
+  selected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({
+  role = 'radio',
+  selected = false,
+  icon,
+  ...tap
+}: Props): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'paper' : 'ink';
+  return (
+    <Tap
+      {...tap}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={18} colour={ink} />}
+      <Type variant="label" colour={ink} style={styles.label}>
+        {tap.label}
+      </Type>
+    </Tap>
+  );
+}
+
+interface GroupProps {
+  label: string;
+  role?: 'radiogroup' | 'group';
+  children: ReactNode;
+}
+
+/** One line of chips that scrolls sideways, out to the edges of the page. */
+export function ChipStrip({
+  label,
+  role = 'radiogroup',
+  children,
+}: GroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
+      <View role={role} aria-label={label} style={styles.line}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Chips that wrap onto as many lines as they need. */
+export function ChipCloud({
+  label,
+  role = 'radiogroup',
+  children,
+}: GroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role={role} aria-label={label} style={styles.cloud}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.plate,
+    borderWidth: 1,
+    borderColor: colours.straw,
+    backgroundColor: colours.paper,
+  },
+  selected: { borderColor: colours.gumDeep, backgroundColor: colours.gumDeep },
+  label: { flexShrink: 1 },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  cloud: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+}));

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles } from '../theme';
+import { Button, ButtonPair } from './Button';
+import { Type } from './Type';
+
+interface Props {
+  title: string;
+  message?: string;
+  /** The words on the button that closes it with nothing done. */
+  closeLabel?: string;
+  onClose(): void;
+  confirm?: { label: string; destructive?: boolean; onPress(): void };
+  children?: ReactNode;
+}
+
+/** A question at the foot of the screen, within a thumb's reach. Open while mounted. */
+export function Dialog({
+  title,
+  message,
+  closeLabel = 'Cancel',
+  onClose,
+  confirm,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: top, paddingBottom: bottom }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <ScrollView
+          style={styles.sheet}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Type variant="heading" role="heading">
+            {title}
+          </Type>
+          {Boolean(message) && <Type>{message}</Type>}
+          {children}
+          <ButtonPair>
+            <Button label={closeLabel} onPress={onClose} />
+            {confirm && (
+              <Button
+                kind={confirm.destructive ? 'danger' : 'main'}
+                label={confirm.label}
+                onPress={confirm.onPress}
+              />
+            )}
+          </ButtonPair>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colours.scrim,
+  },
+  sheet: {
+    flexGrow: 0,
+    margin: space.md,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colours.straw,
+    backgroundColor: colours.paper,
+    boxShadow: `0 4px 16px ${colours.shadow}`,
+  },
+  content: { gap: space.md, padding: space.lg },
+}));
