@@ -10,12 +10,14 @@ interface Props extends TapProps {
   role?: 'radio' | 'checkbox' | 'button';
   selected?: boolean;
   icon?: IconName;
+  iconOnly?: boolean;
 }
 
 export function Chip({
   role = 'radio',
   selected = false,
   icon,
+  iconOnly,
   ...tap
 }: Props): ReactNode {
   const styles = useStyles();
@@ -27,10 +29,12 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, selected && styles.selected]}
     >
-      {icon && <Icon name={icon} size={18} colour={ink} />}
-      <Type variant="label" colour={ink} style={styles.label}>
-        {tap.label}
-      </Type>
+      {icon && <Icon name={icon} size={iconOnly ? 26 : 18} colour={ink} />}
+      {!iconOnly && (
+        <Type variant="label" colour={ink} style={styles.label}>
+          {tap.label}
+        </Type>
+      )}
     </Tap>
   );
 }
@@ -41,24 +45,36 @@ interface GroupProps {
   children: ReactNode;
 }
 
+interface StripProps extends GroupProps {
+  /** Stays at the right-hand end while the chips scroll. */
+  pinned?: ReactNode;
+}
+
 /** One line of chips that scrolls sideways, out to the edges of the page. */
 export function ChipStrip({
   label,
   role = 'radiogroup',
+  pinned,
   children,
-}: GroupProps): ReactNode {
+}: StripProps): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-    >
-      <View role={role} aria-label={label} style={styles.line}>
-        {children}
-      </View>
-    </ScrollView>
+    <View style={[styles.strip, Boolean(pinned) && styles.pinning]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role={role}
+          aria-label={label}
+          style={[styles.line, !pinned && styles.toEdge]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      {pinned}
+    </View>
   );
 }
 
@@ -91,7 +107,9 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   selected: { borderColor: colours.gumDeep, backgroundColor: colours.gumDeep },
   label: { flexShrink: 1 },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
-  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  strip: { flexDirection: 'row', gap: space.sm, marginHorizontal: -space.md },
+  pinning: { marginRight: 0 },
+  line: { flexDirection: 'row', gap: space.sm, paddingLeft: space.md },
+  toEdge: { paddingRight: space.md },
   cloud: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

@@ -11,7 +11,8 @@ interface Props {
   /** The words on the button that closes it with nothing done. */
   closeLabel?: string;
   onClose(): void;
-  confirm?: { label: string; destructive?: boolean; onPress(): void };
+  /** Goes ahead with something that cannot be undone. */
+  confirm?: { label: string; onPress(): void };
   children?: ReactNode;
 }
 
@@ -53,13 +54,7 @@ export function Dialog({
           {children}
           <ButtonPair>
             <Button label={closeLabel} onPress={onClose} />
-            {confirm && (
-              <Button
-                kind={confirm.destructive ? 'danger' : 'main'}
-                label={confirm.label}
-                onPress={confirm.onPress}
-              />
-            )}
+            {confirm && <Button kind="danger" {...confirm} />}
           </ButtonPair>
         </ScrollView>
       </View>

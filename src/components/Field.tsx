@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { TOUCH_TARGET, radius, space, themedStyles, useTheme } from '../theme';
+import { FocusedFieldContext } from './FormScroll';
 import { Type, useTypeProps } from './Type';
 
 interface Props extends TextInputProps {
@@ -22,17 +23,23 @@ export function Field({
   const { colours, scheme } = useTheme();
   const type = useTypeProps('body');
   const [focused, setFocused] = useState(false);
+  const box = useRef<View>(null);
+  const keepInView = useContext(FocusedFieldContext);
   return (
-    <View style={styles.field}>
+    <View ref={box} collapsable={false} style={styles.field}>
       <Type variant="strong">{label}</Type>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
         keyboardAppearance={scheme}
         placeholderTextColor={colours.inkMuted}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          keepInView(box.current);
+        }}
         onBlur={(event) => {
           setFocused(false);
+          keepInView(null);
           onBlur?.(event);
         }}
         {...input}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../theme';
+import { FormScroll } from './FormScroll';
 import { Gradient } from './Gradient';
 
 export interface PageProps {
@@ -39,14 +40,9 @@ export function Page({
         style={styles.fill}
       >
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={[styles.content, styles.scrolled]}
-          >
+          <FormScroll style={[styles.content, styles.scrolled]}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
@@ -60,7 +56,6 @@ const useStyles = themedStyles(({ colours }) => ({
   page: { flex: 1, backgroundColor: colours.ground },
   fill: { flex: 1 },
   content: { gap: space.md, padding: space.md },
-  scroller: { marginTop: space.xs },
-  scrolled: { flexGrow: 1, paddingTop: space.sm },
+  scrolled: { paddingTop: space.sm },
   footer: { gap: space.sm, padding: space.md, paddingTop: space.sm },
 }));

@@ -20,7 +20,7 @@ export function SiteTag({ siteNumber, inList }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, cramped, textScale }) => ({
+const useStyles = themedStyles(({ colours, cramped, totalScale }) => ({
   tag: {
     maxWidth: '100%',
     paddingVertical: space.xs,
@@ -30,5 +30,5 @@ const useStyles = themedStyles(({ colours, cramped, textScale }) => ({
     borderColor: colours.straw,
     backgroundColor: colours.wheatTop,
   },
-  inList: cramped ? {} : { width: 66 * textScale, paddingHorizontal: 2 },
+  inList: cramped ? {} : { width: 66 * totalScale, paddingHorizontal: 2 },
 }));

@@ -4,6 +4,7 @@ import { linkTo } from './links';
 import type { Note } from './marks';
 import { siteLabel, sitesOf } from './places';
 import { whenLabel } from './schedule/timing';
+import { joinPhrases, type Phrase as Line } from './text';
 
 export interface ListedExhibitor {
   exhibitor: Exhibitor;
@@ -11,10 +12,8 @@ export interface ListedExhibitor {
   note: string;
 }
 
-type Line = string | false | null | undefined;
-
 function joined(lines: Line[], between = '\n'): string {
-  return lines.filter(Boolean).join(between);
+  return joinPhrases(lines, between);
 }
 
 function exhibitorLines(exhibitor: Exhibitor): Line[] {

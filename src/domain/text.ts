@@ -46,3 +46,20 @@ export function sortByName<T extends { name: string }>(
     .sort((a, b) => compareText(a.key, b.key))
     .map(({ record }) => record);
 }
+
+/** A piece of text that may be absent. */
+export type Phrase = string | false | null | undefined;
+
+export function joinPhrases(phrases: Phrase[], between: string): string {
+  return phrases.filter(Boolean).join(between);
+}
+
+/** "Tractors · Hay and silage". */
+export function dotted(...phrases: Phrase[]): string {
+  return joinPhrases(phrases, ' · ');
+}
+
+/** A label for a screen reader, which pauses at each comma. */
+export function spoken(...phrases: Phrase[]): string {
+  return joinPhrases(phrases, ', ');
+}

@@ -17,8 +17,8 @@ const settingsSchema = z.object({
   textScale: z.number().min(1).max(2).catch(1),
   favouritesOrder: z.enum(['name', 'nearest']).catch('name'),
   recentSearches: z.array(z.string()).catch([]),
-  reminders: z.enum(['unasked', 'on', 'off']).catch('unasked'),
-  reminderLeadMinutes: z.int().min(1).max(120).catch(10),
+  /** Null until the visitor opts in to reminders. */
+  reminderLeadMinutes: z.int().min(1).nullable().catch(null),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -42,12 +42,9 @@ export class NotesStore {
     return this.marks.saveStateOf(exhibitorId);
   }
 
-  /** Blank text removes the note. */
+  /** Deleting all of its text removes the note. */
   write({ id, name, siteNumber }: Exhibitor, text: string): Promise<boolean> {
-    return this.marks.edit(
-      id,
-      text.trim() ? { id, name, siteNumber, text } : null,
-    );
+    return this.marks.edit(id, text ? { id, name, siteNumber, text } : null);
   }
 
   remove(note: Note): Promise<boolean> {

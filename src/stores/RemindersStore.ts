@@ -2,6 +2,7 @@ import { reaction, runInAction } from 'mobx';
 import { pathTo } from '../domain/links';
 import { isAppointment } from '../domain/schedule/plan';
 import { spanOf } from '../domain/schedule/timing';
+import { dotted } from '../domain/text';
 import { MINUTE, timeLabel } from '../domain/time';
 import type { Services } from '../services';
 import type {
@@ -37,9 +38,9 @@ export class RemindersStore {
     observeStore(this);
   }
 
-  /** The visitor's wish. It stands through a refusal, ready for a later grant. */
-  get wanted(): boolean {
-    return this.settings.values.reminders === 'on';
+  /** Null when off. The choice stands through a refusal, ready for a grant. */
+  get leadMinutes(): number | null {
+    return this.settings.values.reminderLeadMinutes;
   }
 
   start(): Unsubscribe {
@@ -48,13 +49,12 @@ export class RemindersStore {
     });
   }
 
-  async turnOn(): Promise<void> {
-    await this.guarded(() => this.learnAccess('request'));
-    await this.settings.update({ reminders: 'on' });
-  }
-
-  async turnOff(): Promise<void> {
-    await this.settings.update({ reminders: 'off' });
+  /** Opting in is the one moment at which permission is asked for. */
+  async choose(reminderLeadMinutes: number | null): Promise<void> {
+    if (reminderLeadMinutes !== null && this.leadMinutes === null) {
+      await this.guarded(() => this.learnAccess('request'));
+    }
+    await this.settings.update({ reminderLeadMinutes });
   }
 
   openSettings(): void {
@@ -67,10 +67,10 @@ export class RemindersStore {
   /** Soonest first. The words give the start, since delivery can be late. */
   private get planned(): LocalNotification[] | null {
     const calendar = this.guide.current?.calendar;
-    if (!this.wanted || !calendar) {
+    if (this.leadMinutes === null || !calendar) {
       return null;
     }
-    const lead = this.settings.values.reminderLeadMinutes * MINUTE;
+    const lead = this.leadMinutes * MINUTE;
     return this.favourites.activities.filter(isAppointment).map((activity) => {
       const path = pathTo({ kind: 'activity', id: activity.id });
       const starts = `Starts at ${timeLabel(activity.start)}`;
@@ -78,7 +78,7 @@ export class RemindersStore {
         id: path,
         path,
         title: activity.title,
-        body: [starts, activity.locationName].filter(Boolean).join(' · '),
+        body: dotted(starts, activity.locationName),
         at: spanOf(activity, calendar).startsAt - lead,
       };
     });

@@ -33,14 +33,15 @@ export class SpotsStore {
 
   /** Replaces any spot with the same id. */
   save(
-    { id, name, note }: Pick<Spot, 'id' | 'name' | 'note'>,
+    id: string,
+    name: string,
     { lat, lng, accuracy }: SpotPosition,
   ): Promise<boolean> {
     return this.marks.put({
       id,
       isCar: id === CAR_ID,
-      name: name.trim(),
-      note: note.trim(),
+      name,
+      note: '',
       lat,
       lng,
       accuracy: accuracy ?? null,

@@ -12,6 +12,7 @@ import {
   useColorScheme,
   useWindowDimensions,
 } from 'react-native';
+import { MAX_TEXT_SCALE } from './measures';
 import { palettes, type Palette, type Scheme } from './palettes';
 
 export interface Theme {
@@ -19,6 +20,8 @@ export interface Theme {
   colours: Palette;
   /** The app's own text-size setting. The system's applies on top of it. */
   textScale: number;
+  /** Both together, for a box that has to be as wide as its text. */
+  totalScale: number;
   /** Text is so large for this screen that things side by side should stack. */
   cramped: boolean;
   reducedMotion: boolean;
@@ -58,17 +61,19 @@ export function ThemeProvider({
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
   const { width, fontScale } = useWindowDimensions();
-  const cramped = width / (textScale * fontScale) < CRAMPED_BELOW;
+  const totalScale = Math.min(MAX_TEXT_SCALE, textScale * fontScale);
+  const cramped = width / totalScale < CRAMPED_BELOW;
   const reducedMotion = useReducedMotion();
   const theme = useMemo(
     () => ({
       scheme,
       colours: palettes[scheme],
       textScale,
+      totalScale,
       cramped,
       reducedMotion,
     }),
-    [scheme, textScale, cramped, reducedMotion],
+    [scheme, textScale, totalScale, cramped, reducedMotion],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

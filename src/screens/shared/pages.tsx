@@ -5,10 +5,10 @@ import { TitlePlate, type TitlePlateProps } from '../../components/TitlePlate';
 import { useStack } from '../../hooks/useStack';
 
 type Props = Pick<PageProps, 'scroll' | 'footer' | 'children'> &
-  Pick<TitlePlateProps, 'title'>;
+  Pick<TitlePlateProps, 'title' | 'actions'>;
 
 /** One of the four tabs, with search in its title plate. */
-export function TabPage({ title, ...page }: Props): ReactNode {
+export function TabPage({ title, actions, ...page }: Props): ReactNode {
   const stack = useStack();
   const search = (
     <IconButton
@@ -21,17 +21,23 @@ export function TabPage({ title, ...page }: Props): ReactNode {
     <Page
       {...page}
       aboveTabs
-      plate={<TitlePlate title={title} actions={search} />}
+      plate={
+        <TitlePlate
+          title={title}
+          actions={
+            <>
+              {actions}
+              {search}
+            </>
+          }
+        />
+      }
     />
   );
 }
 
 /** A screen above the tabs, with Back in its title plate. */
-export function StackPage({
-  title,
-  actions,
-  ...page
-}: Props & Pick<TitlePlateProps, 'actions'>): ReactNode {
+export function StackPage({ title, actions, ...page }: Props): ReactNode {
   const stack = useStack();
   return (
     <Page
