@@ -8,12 +8,11 @@ import {
   PIN_SIZE,
   SELECTED_PIN_SIZE,
 } from '../src/map/pinLooks';
-import { ON_BADGE } from '../src/theme/facilities';
 import { palettes } from '../src/theme/palettes';
 
 const FOLDER = path.join(__dirname, '../src/assets/pins');
 const STAR_GOLD = '#FFC933';
-const { action, gumDeep, ink, paper } = palettes.light;
+const { action, gumDeep, ink, onBadge, paper } = palettes.light;
 
 function svg(size: number, ...shapes: string[]): string {
   const pixels = size * MAP_IMAGE_SCALE;
@@ -42,7 +41,7 @@ function drawings(): Record<string, string> {
     all[name] = svg(
       PIN_SIZE,
       disc(PIN_SIZE, colour, paper),
-      glyph(icon, 18, `fill="${ON_BADGE}"`),
+      glyph(icon, 18, `fill="${onBadge}"`),
     );
     all[`${name}Selected`] = svg(
       SELECTED_PIN_SIZE,

@@ -135,11 +135,6 @@ export class MapStore {
     }
   }
 
-  /** Opens the card of one of the listed places, or with null the list again. */
-  choose(ref: PlaceRef | null): void {
-    this.chosen = ref && refOf(ref);
-  }
-
   deselect(): void {
     this.chosen = null;
     this.openedAt = null;
@@ -150,7 +145,7 @@ export class MapStore {
     const place = this.find(ref, this.stores.position.here);
     this.clearFocus();
     if (place) {
-      this.choose(pinnedAs(place, this.content.guide));
+      this.chosen = refOf(pinnedAs(place, this.content.guide));
       this.camera.jumpOver([place], ZOOMS.place);
     }
   }

@@ -7,8 +7,6 @@ export interface BadgeLook {
   colour: string;
 }
 
-export const ON_BADGE = '#FFFFFF';
-
 export const FACILITY_LOOKS: Record<FacilityType, BadgeLook> = {
   food: { icon: 'silverware-fork-knife', colour: '#9A3B26' },
   drinks: { icon: 'coffee', colour: '#6B4423' },

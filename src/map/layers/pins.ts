@@ -1,4 +1,3 @@
-import { ON_BADGE } from '../../theme/facilities';
 import { mapPalettes } from '../../theme/mapPalettes';
 import { palettes } from '../../theme/palettes';
 import { ZOOMS } from '../camera';
@@ -197,7 +196,7 @@ export function pinIconLayers(look: MapLook): MapLayer[] {
       source: 'pinsLabels',
       filter: is('form', 'crowd'),
       layout: { 'text-size': byZoom(14, 13, 17, 15) },
-      paint: { 'text-color': ON_BADGE },
+      paint: { 'text-color': palettes[look.scheme].onBadge },
     }),
     ...tallyLayers(look, source),
   ];

@@ -56,13 +56,7 @@ export const MapScreen = observer(function MapScreen(): ReactNode {
         <WholeMap onTap={locator.cancel} />
         <MapButtons covered={sheetHeight} onLocate={locator.start} />
         {highlight ? (
-          <Sheet
-            onHeight={setSheetHeight}
-            onClose={map.deselect}
-            onBack={
-              selected && listed.length > 0 ? () => map.choose(null) : undefined
-            }
-          >
+          <Sheet onHeight={setSheetHeight} onClose={map.deselect}>
             {selected ? (
               <PinCard place={selected} />
             ) : (

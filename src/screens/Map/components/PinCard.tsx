@@ -1,20 +1,27 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Button, ButtonPair } from '../../../components/Button';
+import type { Activity } from '../../../domain/bundle/schema';
 import { distanceLabel } from '../../../domain/distance';
 import { metresBetween } from '../../../domain/geo';
 import type { Place } from '../../../domain/places';
+import { whenLabel } from '../../../domain/schedule/timing';
+import { dotted } from '../../../domain/text';
+import { useActivityState } from '../../../hooks/useActivityState';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useStack } from '../../../hooks/useStack';
-import { usePosition } from '../../../hooks/useStores';
+import { useGuide, usePosition } from '../../../hooks/useStores';
 import { refOf } from '../../../map/markers';
-import { ActivityWhen } from './ActivityWhen';
-import { SheetBody } from './Sheet';
+import { StateBadge } from '../../shared/StateBadge';
+import { SheetBody } from './SheetBody';
 
-const DETAILS = {
-  exhibitor: 'Exhibitor',
-  facility: 'Facility',
-  activity: 'Activity',
-} as const;
+const ActivityState = observer(function ActivityState({
+  activity,
+}: {
+  activity: Activity;
+}): ReactNode {
+  return <StateBadge state={useActivityState(activity)} />;
+});
 
 export const PinCard = observer(function PinCard({
   place,
@@ -22,24 +29,25 @@ export const PinCard = observer(function PinCard({
   place: Place;
 }): ReactNode {
   const stack = useStack();
+  const openPlace = useOpenPlace();
+  const guide = useGuide();
   const { here } = usePosition();
-  const { kind, id, name, detail } = place;
-  const distance = here && `${distanceLabel(metresBetween(here, place))} away`;
-  const openDetails = (): void =>
-    kind === 'spot'
-      ? stack.navigate('Spots')
-      : stack.navigate(DETAILS[kind], { id });
+  const activity =
+    place.kind === 'activity' ? guide.activity(place.id) : undefined;
+  const distance = here
+    ? `${distanceLabel(metresBetween(here, place))} away`
+    : '';
   return (
     <SheetBody
-      title={name}
-      detail={[detail, distance].filter(Boolean).join(' · ')}
+      title={place.name}
+      detail={dotted(activity && whenLabel(activity), place.detail, distance)}
     >
-      {kind === 'activity' && <ActivityWhen id={id} />}
+      {activity && <ActivityState activity={activity} />}
       <ButtonPair>
         <Button
           icon="information-outline"
           label="Details"
-          onPress={openDetails}
+          onPress={() => openPlace(place)}
         />
         <Button
           kind="main"

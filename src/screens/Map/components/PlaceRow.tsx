@@ -2,13 +2,13 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { IconDisc } from '../../../components/IconDisc';
 import { ListRow } from '../../../components/ListRow';
-import { SiteTag } from '../../../components/SiteTag';
-import { whenLabel } from '../../../domain/schedule/timing';
+import { spoken } from '../../../domain/text';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useGuide, useMap } from '../../../hooks/useStores';
 import type { Pin } from '../../../map/markers';
 import { PIN_LOOKS } from '../../../map/pinLooks';
-import { StarButton } from '../../shared/StarButton';
-import { ActivityWhen } from './ActivityWhen';
+import { ActivityRow } from '../../shared/ActivityRow';
+import { ExhibitorRow } from '../../shared/ExhibitorRow';
 
 export const PlaceRow = observer(function PlaceRow({
   pin,
@@ -17,37 +17,23 @@ export const PlaceRow = observer(function PlaceRow({
 }): ReactNode {
   const map = useMap();
   const guide = useGuide();
-  const place = map.find(pin);
-  if (!place) {
-    return null;
+  const openPlace = useOpenPlace();
+  const exhibitor = pin.kind === 'exhibitor' && guide.exhibitor(pin.id);
+  if (exhibitor) {
+    return <ExhibitorRow exhibitor={exhibitor} siteNumber={pin.siteNumber} />;
   }
-  const { kind, id, name, detail, siteNumber = '' } = place;
-  const exhibitor = kind === 'exhibitor' && guide.exhibitor(id);
-  const activity = kind === 'activity' && guide.activity(id);
+  const activity = pin.kind === 'activity' && guide.activity(pin.id);
+  if (activity) {
+    return <ActivityRow activity={activity} omit="location" />;
+  }
+  const detail = map.find(pin)?.detail;
   return (
     <ListRow
-      label={`${name}, ${activity ? whenLabel(activity) : detail}`}
-      title={name}
-      detail={
-        exhibitor
-          ? guide.categoryNames(exhibitor).join(' · ')
-          : !activity && detail
-      }
-      leading={
-        exhibitor ? (
-          <SiteTag inList siteNumber={siteNumber} />
-        ) : (
-          <IconDisc {...PIN_LOOKS[pin.symbol]} />
-        )
-      }
-      control={
-        (kind === 'exhibitor' || kind === 'activity') && (
-          <StarButton type={kind} id={id} name={name} />
-        )
-      }
-      onPress={() => map.choose(pin)}
-    >
-      {activity && <ActivityWhen id={id} />}
-    </ListRow>
+      label={spoken(pin.name, detail)}
+      title={pin.name}
+      detail={detail}
+      leading={<IconDisc {...PIN_LOOKS[pin.symbol]} />}
+      onPress={() => openPlace(pin)}
+    />
   );
 });

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/IconButton';
-import { Type } from '../../../components/Type';
 import {
   TOUCH_TARGET,
   radius,
@@ -10,48 +9,34 @@ import {
   themedStyles,
   useTheme,
 } from '../../../theme';
+import { glide } from '../../../theme/motion';
 
 interface Props {
   /** Told 0 when the sheet goes. It must keep its identity. */
   onHeight(height: number): void;
   onClose(): void;
-  /** Turns the close button into one that goes back to the list. */
-  onBack?(): void;
   children: ReactNode;
 }
 
 const RISE = 160;
+const RISE_MS = 220;
 const PULL_TO_CLOSE = 48;
 
-function springUp(drop: Animated.Value): void {
-  Animated.spring(drop, {
-    toValue: 0,
-    speed: 20,
-    overshootClamping: true,
-    useNativeDriver: false,
-  }).start();
-}
-
 /** Rises from the foot of the map, and can be pulled down again by its top. */
-export function Sheet({
-  onHeight,
-  onClose,
-  onBack,
-  children,
-}: Props): ReactNode {
+export function Sheet({ onHeight, onClose, children }: Props): ReactNode {
   const styles = useStyles();
-  const { reducedMotion } = useTheme();
-  const [drop] = useState(() => new Animated.Value(reducedMotion ? 0 : RISE));
+  const duration = useTheme().reducedMotion ? 0 : RISE_MS;
+  const [drop] = useState(() => new Animated.Value(RISE));
   const pull = usePanGesture({
     onUpdate: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
     onDeactivate: ({ translationY }) =>
-      translationY > PULL_TO_CLOSE ? onClose() : springUp(drop),
+      translationY > PULL_TO_CLOSE ? onClose() : glide(drop, 0, duration),
   });
 
   useEffect(() => {
-    springUp(drop);
+    glide(drop, 0, duration);
     return () => onHeight(0);
-  }, [drop, onHeight]);
+  }, [drop, duration, onHeight]);
 
   return (
     <Animated.View
@@ -65,48 +50,12 @@ export function Sheet({
         </View>
       </GestureDetector>
       <IconButton
-        icon={onBack ? 'arrow-left' : 'close'}
-        label={onBack ? 'Back to the list' : 'Close'}
-        onPress={onBack ?? onClose}
+        icon="close"
+        label="Close"
+        onPress={onClose}
         style={styles.close}
       />
     </Animated.View>
-  );
-}
-
-interface TitleProps {
-  title: string;
-  detail?: string;
-}
-
-export function SheetTitle({ title, detail }: TitleProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.heading}>
-      <Type
-        variant="heading"
-        role="heading"
-        aria-live="polite"
-        style={styles.title}
-      >
-        {title}
-      </Type>
-      {Boolean(detail) && <Type variant="secondary">{detail}</Type>}
-    </View>
-  );
-}
-
-/** A title and what follows it, which scroll together when the text is large. */
-export function SheetBody({
-  children,
-  ...title
-}: TitleProps & { children?: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false}>
-      <SheetTitle {...title} />
-      <View style={styles.body}>{children}</View>
-    </ScrollView>
   );
 }
 
@@ -139,11 +88,4 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.straw,
   },
   close: { position: 'absolute', top: space.sm, right: 0 },
-  heading: {
-    paddingHorizontal: space.md,
-    paddingTop: space.xs,
-    paddingBottom: space.sm,
-  },
-  title: { marginRight: TOUCH_TARGET - space.md },
-  body: { gap: space.sm, padding: space.md, paddingTop: 0 },
 }));
