@@ -1,0 +1,50 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RowList } from '../../../components/RowList';
+import { Type } from '../../../components/Type';
+import type { Activity } from '../../../domain/bundle/schema';
+import type { EventCalendar } from '../../../domain/EventCalendar';
+import { activityAtNow } from '../../../domain/schedule/timeline';
+import { isAllDay } from '../../../domain/schedule/timing';
+import { useServices } from '../../../hooks/useStores';
+import { space } from '../../../theme';
+import { TimelineItem } from './TimelineItem';
+
+type Row = string | Activity;
+
+interface Props {
+  activities: readonly Activity[];
+  calendar: EventCalendar;
+}
+
+function drawRow({ item }: { item: Row }): ReactElement {
+  return typeof item === 'string' ? (
+    <Type variant="heading" role="heading" style={styles.heading}>
+      {item}
+    </Type>
+  ) : (
+    <TimelineItem activity={item} />
+  );
+}
+
+/** One day's activities, opened at now, with all-day items in their own group. */
+export function Timeline({ activities, calendar }: Props): ReactNode {
+  const { clock } = useServices();
+  const { timed, rows } = useMemo(() => {
+    const allDay = activities.filter(isAllDay);
+    const others = activities.filter((activity) => !isAllDay(activity));
+    const group: Row[] = allDay.length > 0 ? ['On all day', ...allDay] : [];
+    const heading =
+      group.length > 0 && others.length > 0 ? ['Through the day'] : [];
+    return { timed: others, rows: [...group, ...heading, ...others] };
+  }, [activities]);
+  const [firstRow] = useState(() => {
+    const atNow = activityAtNow(timed, calendar, clock.now());
+    return atNow && rows.indexOf(atNow);
+  });
+  return (
+    <RowList data={rows} renderItem={drawRow} initialScrollIndex={firstRow} />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.sm } });
