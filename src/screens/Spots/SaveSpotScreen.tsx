@@ -1,0 +1,125 @@
+import { observer } from 'mobx-react-lite';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { showToast } from '../../components/toasts';
+import { Type } from '../../components/Type';
+import type { LatLng } from '../../domain/geo';
+import { CAR_ID } from '../../domain/places';
+import { useLivePosition } from '../../hooks/useLivePosition';
+import { useGuide, useMap, useServices, useSpots } from '../../hooks/useStores';
+import type { ScreenProps } from '../../types/routes';
+import { LocationHelp } from '../shared/LocationHelp';
+import { PinPlacer } from '../shared/map/PinPlacer';
+import { StackPage } from '../shared/pages';
+import { DiscardGuard } from './components/DiscardGuard';
+import { FixStatus } from './components/FixStatus';
+
+const MAX_NAME_LENGTH = 60;
+
+/** Saves where the visitor is or, without location, where they put the pin. */
+export const SaveSpotScreen = observer(function SaveSpotScreen({
+  route,
+  navigation,
+}: ScreenProps<'SaveSpot'>): ReactNode {
+  const { isCar, byHand: handChosen = false } = route.params;
+  const spots = useSpots();
+  const map = useMap();
+  const services = useServices();
+  const { siteCentre } = useGuide().content;
+  const position = useLivePosition(handChosen ? 'ifAllowed' : 'ask');
+  const byHand = handChosen || (!position.allowed && !position.asking);
+  const [id] = useState(() => (isCar ? CAR_ID : services.newId()));
+  const [typed, setTyped] = useState('');
+  const [saved, setSaved] = useState(false);
+  const pin = useRef<LatLng>(position.fix ?? siteCentre);
+  const goodFix = !byHand && position.quality === 'good';
+
+  async function save(): Promise<void> {
+    const { lat, lng } = pin.current;
+    const where = byHand ? { lat, lng } : position.here;
+    const name = isCar ? 'My car' : typed.trim() || 'Saved spot';
+    if (where && (await spots.save(id, name, where))) {
+      showToast('good', isCar ? 'Car saved' : 'Spot saved');
+      setSaved(true);
+    }
+  }
+
+  const saveUnasked = useEffectEvent(save);
+  useEffect(() => {
+    if (isCar && goodFix) {
+      saveUnasked();
+    }
+  }, [isCar, goodFix]);
+  useEffect(() => {
+    if (!handChosen) {
+      map.showDot();
+    }
+  }, [handChosen, map]);
+  useEffect(() => {
+    if (saved) {
+      navigation.popTo('Spot', { id });
+    }
+  }, [id, navigation, saved]);
+
+  const label =
+    byHand || goodFix || !position.here ? 'Save here' : 'Save here anyway';
+  return (
+    <StackPage
+      scroll
+      title={isCar ? 'Save my car' : 'Save a spot'}
+      footer={
+        <Button
+          kind="main"
+          icon="map-marker-check-outline"
+          label={label}
+          disabled={!byHand && !position.here}
+          onPress={save}
+        />
+      }
+    >
+      {!isCar && (
+        <Field
+          label="Name"
+          placeholder="Meet here at 3"
+          maxLength={MAX_NAME_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      )}
+      {byHand ? (
+        <>
+          <Type>
+            Move the map until the pin is on {isCar ? 'your car' : 'the spot'}.
+          </Type>
+          <View style={styles.map}>
+            <PinPlacer
+              start={pin.current}
+              onMove={(point) => (pin.current = point)}
+            />
+          </View>
+          {!handChosen && <LocationHelp title="Location is off" />}
+        </>
+      ) : (
+        <>
+          <FixStatus />
+          <Button
+            icon="map-marker-plus-outline"
+            label="Place the pin by hand"
+            onPress={() => navigation.setParams({ byHand: true })}
+          />
+        </>
+      )}
+      <DiscardGuard unsaved={typed.trim() !== '' && !saved} />
+    </StackPage>
+  );
+});
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 280 } });
