@@ -1,7 +1,9 @@
 import { Command } from 'commander';
+import { buildCommand } from './commands/build';
 import { checkCommand } from './commands/check';
 import { feedbackCommand } from './commands/feedback';
 import { searchCommand } from './commands/search';
+import { templateCommand } from './commands/template';
 import { explainError } from './userError';
 
 // npm starts a script in the project's root, but paths are the user's own.
@@ -18,6 +20,8 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
 
 new Command('guide')
   .description('Build, check and follow up the visitor guide.')
+  .addCommand(templateCommand)
+  .addCommand(buildCommand)
   .addCommand(checkCommand)
   .addCommand(searchCommand)
   .addCommand(feedbackCommand)

@@ -23,3 +23,9 @@ export function contentsLabel(content: GuideContent): string {
   );
   return `${exhibitors}, ${facilities} and ${activities}`;
 }
+
+/** Someone's text in quotation marks, on one line and cut to a readable length. */
+export function quote(text: string): string {
+  const line = text.replace(/\n/g, ' ');
+  return `"${line.length > 80 ? `${line.slice(0, 79)}…` : line}"`;
+}

@@ -1,6 +1,21 @@
 /** A mistake of the user's. Its message is the whole of what they are shown. */
 export class UserError extends Error {}
 
+export function refuse(message: string): never {
+  throw new UserError(message);
+}
+
+/** Runs a library on the user's file, and words its failure as `message`. */
+export function refusingAs<T>(message: string, parse: () => T): T {
+  try {
+    return parse();
+  } catch (cause) {
+    throw cause instanceof UserError
+      ? cause
+      : new UserError(message, { cause });
+  }
+}
+
 const FILE_ERROR_WORDS: Record<string, string> = {
   ENOENT: 'does not exist',
   EISDIR: 'is a folder, where a file is needed',
