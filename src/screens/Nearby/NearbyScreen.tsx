@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ReactNode } from 'react';
+import { Frame } from '../../components/Card';
+import { Chip, ChipStrip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { ListBand } from '../../components/ListRow';
+import { FACILITY_LABELS, FACILITY_TYPES } from '../../domain/facilityTypes';
+import { useLivePosition } from '../../hooks/useLivePosition';
+import {
+  useGuide,
+  useGuideStore,
+  useHeading,
+  usePosition,
+  useServices,
+} from '../../hooks/useStores';
+import { useWhileInFront } from '../../hooks/useWhileInFront';
+import { useTheme } from '../../theme';
+import { FACILITY_LOOKS } from '../../theme/facilities';
+import type { ScreenProps } from '../../types/routes';
+import { CalibrationBanner } from '../shared/heading/CalibrationBanner';
+import { StackPage } from '../shared/pages';
+import { NearbyRow } from './components/NearbyRow';
+import { NoFixBanner } from './components/NoFixBanner';
+import { NearbyList } from './NearbyList';
+
+/** Otherwise the list scrolls after its top row when a nearer one overtakes it. */
+const STAY_PUT = { disabled: true };
+
+const Rows = observer(function Rows({ list }: { list: NearbyList }): ReactNode {
+  const { type, rows, byDistance } = list;
+  const label = FACILITY_LABELS[type];
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon={FACILITY_LOOKS[type].icon}
+        title={`Nothing listed under ${label}`}
+        hint="Choose another type above, or ask one of the event’s staff."
+      />
+    );
+  }
+  return (
+    <FlashList
+      key={type}
+      data={rows}
+      keyExtractor={(facility) => facility.id}
+      renderItem={({ item }) => <NearbyRow facility={item} list={list} />}
+      ListHeaderComponent={
+        <>
+          {!byDistance && <NoFixBanner />}
+          <ListBand
+            title={`${label}, ${byDistance ? 'nearest first' : 'by name'}`}
+          />
+        </>
+      }
+      maintainVisibleContentPosition={STAY_PUT}
+      onScrollBeginDrag={() => list.begin('drag')}
+      onScrollEndDrag={() => list.end('drag')}
+    />
+  );
+});
+
+export const NearbyScreen = observer(function NearbyScreen({
+  route,
+}: ScreenProps<'Nearby'>): ReactNode {
+  const guide = useGuideStore();
+  const position = usePosition();
+  const services = useServices();
+  const { cramped } = useTheme();
+  const firstType = route.params?.type ?? FACILITY_TYPES[0];
+  const list = useMemo(
+    () => new NearbyList({ guide, position, services }, firstType),
+    [guide, position, services, firstType],
+  );
+  useWhileInFront(list.start);
+  useWhileInFront(useHeading().hold);
+  useLivePosition('ask');
+  const types = useGuide().facilityTypes();
+  return (
+    <StackPage title="Nearby facilities">
+      <ChipStrip label="Type of facility">
+        {types.map((type) => (
+          <Chip
+            key={type}
+            label={FACILITY_LABELS[type]}
+            selected={type === list.type}
+            onPress={() => list.choose(type)}
+          />
+        ))}
+      </ChipStrip>
+      <Frame>
+        <Rows list={list} />
+      </Frame>
+      {/* Below the rows, so that they do not move when it appears. */}
+      <CalibrationBanner brief={cramped} />
+    </StackPage>
+  );
+});

@@ -1,0 +1,105 @@
+import { observer } from 'mobx-react-lite';
+import { memo, type ReactNode } from 'react';
+import { Icon } from '../../../components/Icon';
+import { IconDisc } from '../../../components/IconDisc';
+import { ListRow } from '../../../components/ListRow';
+import { Tap, type TapProps } from '../../../components/Tap';
+import { Type } from '../../../components/Type';
+import type { Facility } from '../../../domain/bundle/schema';
+import { distanceLabel } from '../../../domain/distance';
+import { bearingBetween, metresBetween } from '../../../domain/geo';
+import { compassPointOf } from '../../../domain/heading/directions';
+import { useStack } from '../../../hooks/useStack';
+import { useHeading, usePosition } from '../../../hooks/useStores';
+import { space, themedStyles, useTheme } from '../../../theme';
+import { FACILITY_LOOKS } from '../../../theme/facilities';
+import { BearingArrow } from '../../shared/heading/BearingArrow';
+import type { NearbyList } from '../NearbyList';
+
+interface Props {
+  facility: Facility;
+  list: NearbyList;
+}
+
+const ARROW_SIZE = 36;
+
+function holdingStill(
+  list: NearbyList,
+): Pick<TapProps, 'onPressIn' | 'onPressOut'> {
+  return {
+    onPressIn: () => list.begin('press'),
+    onPressOut: () => list.end('press'),
+  };
+}
+
+/** The arrow and the distance, which open Compass. */
+const Way = observer(function Way({ facility, list }: Props): ReactNode {
+  const styles = useStyles();
+  const stack = useStack();
+  const { here } = usePosition();
+  const { isKnown, hasCompass } = useHeading();
+  const distance = here && distanceLabel(metresBetween(here, facility));
+  const bearing = here ? bearingBetween(here, facility) : 0;
+  return (
+    <Tap
+      {...holdingStill(list)}
+      label={`Compass to ${facility.name}${distance ? `, ${distance}` : ''}`}
+      onPress={() =>
+        stack.navigate('Compass', { kind: 'facility', id: facility.id })
+      }
+      style={styles.way}
+    >
+      {here && isKnown ? (
+        <BearingArrow bearing={bearing} size={ARROW_SIZE} />
+      ) : (
+        (!here || hasCompass) && (
+          <Icon name="compass-outline" size={ARROW_SIZE} colour="gumDeep" />
+        )
+      )}
+      {distance && (
+        <Type variant="label" centred style={styles.distance}>
+          {distance}
+        </Type>
+      )}
+      {here && !hasCompass && (
+        <Type variant="small" colour="inkMuted" centred>
+          {compassPointOf(bearing)}
+        </Type>
+      )}
+    </Tap>
+  );
+});
+
+export const NearbyRow = memo(function NearbyRow({
+  facility,
+  list,
+}: Props): ReactNode {
+  const stack = useStack();
+  const { cramped } = useTheme();
+  const { id, name, type, note, accessible } = facility;
+  const detail = [accessible && 'Accessible', note].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      {...holdingStill(list)}
+      label={detail ? `${name}, ${detail}` : name}
+      title={name}
+      detail={detail}
+      leading={!cramped && <IconDisc {...FACILITY_LOOKS[type]} />}
+      control={<Way key={id} facility={facility} list={list} />}
+      onPress={() => stack.navigate('Facility', { id })}
+    />
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  way: {
+    minWidth: 80,
+    maxWidth: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderLeftWidth: 1,
+    borderColor: colours.hairline,
+  },
+  distance: { fontVariant: ['tabular-nums'] },
+}));

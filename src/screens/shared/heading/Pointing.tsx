@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  useAnimatedValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { turnBetween, wrap360 } from '../../../domain/geo';
+import { useHeading } from '../../../hooks/useStores';
+import { useTheme } from '../../../theme';
+
+interface Props {
+  /** Degrees from true north. */
+  bearing: number;
+  /** Names it to a screen reader, as in "Arrow at 39 degrees". */
+  name?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A little longer than the wait between headings, so that motion never stops. */
+const GLIDE_MILLISECONDS = 120;
+
+/** Follows an angle the short way round, however many turns that adds up to. */
+function useRotation(
+  angle: number | null,
+): Animated.AnimatedInterpolation<string> {
+  const { reducedMotion } = useTheme();
+  const value = useAnimatedValue(angle ?? 0);
+  const target = useRef(angle ?? 0);
+  useEffect(() => {
+    const turn = turnBetween(target.current, angle ?? target.current);
+    target.current += turn;
+    if (reducedMotion) {
+      value.setValue(target.current);
+    } else if (turn !== 0) {
+      Animated.timing(value, {
+        toValue: target.current,
+        duration: GLIDE_MILLISECONDS + Math.abs(turn),
+        easing: Easing.linear,
+        isInteraction: false,
+        useNativeDriver: true,
+      }).start();
+    }
+  }, [angle, reducedMotion, value]);
+  return useMemo(
+    () =>
+      value.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '1deg'] }),
+    [value],
+  );
+}
+
+/**
+ * Keeps the top of its children pointing along a bearing as the phone turns.
+ * Nothing else on a screen observes the heading, so nothing else is redrawn.
+ */
+export const Pointing = observer(function Pointing({
+  bearing,
+  name,
+  style,
+  children,
+}: Props): ReactNode {
+  const { degrees } = useHeading();
+  const angle = degrees === null ? null : wrap360(bearing - degrees);
+  const rotate = useRotation(angle);
+  const spoken =
+    name && angle !== null
+      ? ({
+          accessible: true,
+          role: 'img',
+          'aria-label': `${name} at ${Math.round(angle) % 360} degrees`,
+        } as const)
+      : { 'aria-hidden': true };
+  return (
+    <Animated.View {...spoken} style={[style, { transform: [{ rotate }] }]}>
+      {children}
+    </Animated.View>
+  );
+});
