@@ -100,6 +100,9 @@ export class Entry {
 
   /** Words in any order rank as the weakest field that they need. */
   rankTerms(terms: readonly Term[]): number {
+    if (terms.length === 0) {
+      return RANK.none;
+    }
     let weakest = 0;
     let length = 0;
     for (let at = 0; at < terms.length; at += 1) {

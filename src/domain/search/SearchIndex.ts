@@ -1,6 +1,6 @@
 import type { Guide } from '../Guide';
 import { Entry } from './Entry';
-import { fieldsOf, type Listing } from './fields';
+import { fieldsOf, listingsOf, type Listing, type ListingKind } from './fields';
 import { LabelList } from './LabelList';
 import { nearMissIn, rankLabel } from './labels';
 import { parseQuery, type Query, type Term } from './query';
@@ -13,6 +13,8 @@ import { WordIndex } from './WordIndex';
 export interface SearchResults {
   /** The query as it was understood, for `explain`. */
   query: Query;
+  /** The kinds that were found, the one with the best match first. */
+  kinds: ListingKind[];
   exhibitor: Entry[];
   activity: Entry[];
   facility: Entry[];
@@ -25,31 +27,21 @@ const CHARACTERS_PER_SLICE = 6000;
 
 /** Searches one version of the guide. */
 export class SearchIndex {
+  private readonly listings: Listing[];
   private readonly entries: Entry[] = [];
   private readonly words = new WordIndex();
   private readonly names = new LabelList();
   private readonly sites = new LabelList();
 
-  constructor(private readonly guide: Guide) {}
-
-  private listingAt(position: number): Listing | null {
-    const { exhibitors, activities, facilities } = this.guide.content;
-    if (position < exhibitors.length) {
-      return { kind: 'exhibitor', record: exhibitors[position] };
-    }
-    const later = position - exhibitors.length;
-    if (later < activities.length) {
-      return { kind: 'activity', record: activities[later] };
-    }
-    const record = facilities[later - activities.length];
-    return record ? { kind: 'facility', record } : null;
+  constructor(private readonly guide: Guide) {
+    this.listings = listingsOf(guide);
   }
 
   /** Indexes a few milliseconds' worth of the guide. False once it is done. */
   buildSlice(): boolean {
     for (let read = 0; read < CHARACTERS_PER_SLICE;) {
       const position = this.entries.length;
-      const listing = this.listingAt(position);
+      const listing = this.listings[position];
       if (!listing) {
         return false;
       }
@@ -84,15 +76,24 @@ export class SearchIndex {
       this.rankNearNames(query, ranking);
       query.terms = this.rankRespelt(query.terms, ranking);
     }
+    return this.group(query, ranking);
+  }
+
+  private group(query: Query, ranking: Ranking): SearchResults {
     const results: SearchResults = {
       query,
+      kinds: [],
       exhibitor: [],
       activity: [],
       facility: [],
     };
     ranking.forEachBestFirst((position) => {
       const entry = this.entries[position];
-      results[entry.listing.kind].push(entry);
+      const { kind } = entry.listing;
+      if (results[kind].length === 0) {
+        results.kinds.push(kind);
+      }
+      results[kind].push(entry);
     });
     return results;
   }

@@ -1,6 +1,6 @@
 import type { Entry, Label } from './Entry';
 import type { Field, FieldName } from './fields';
-import { TracedText, type Highlighted, type Stretch } from './highlight';
+import { TracedText, type Highlighted } from './highlight';
 import { nearMissIn, rankLabel } from './labels';
 import type { Query, Term } from './query';
 import { RANK } from './ranks';
@@ -34,23 +34,36 @@ function excerpt(pieces: Highlighted): Highlighted {
   });
 }
 
+/** For a match that cannot be pointed at more closely. */
+function highlightAll(text: string): Highlighted {
+  return ['', text, ''];
+}
+
 function highlightTerms(text: string, terms: readonly Term[]): Highlighted {
   const traced = new TracedText(text);
   return traced.highlight(terms.flatMap((term) => traced.findTerm(term)));
 }
 
-function reasonIn({ name, values }: Field, terms: readonly Term[]): Reason {
+function valuesMatching(
+  { name, values }: Field,
+  entry: Entry,
+  terms: readonly Term[],
+): Highlighted[] {
   const matching = values
     .map((value) => highlightTerms(value, terms))
-    .filter((pieces) => pieces.length > 1)
-    .slice(0, MOST_VALUES);
-  return {
-    field: name,
-    values: name === 'description' ? matching.map(excerpt) : matching,
-  };
+    .filter((pieces) => pieces.length > 1);
+  if (name === 'site' && matching.length === 0) {
+    // The number is inside a range, or was typed with other spacing.
+    const site = entry.sites.find(({ letters }) =>
+      terms.some(({ typed }) => letters.includes(typed)),
+    );
+    return [highlightAll(site?.text ?? values[0])];
+  }
+  return name === 'description'
+    ? matching.map(excerpt)
+    : matching.slice(0, MOST_VALUES);
 }
 
-/** Where a label's match cannot be pointed at, all of it is marked. */
 function highlightLabel(label: Label, query: Query): Highlighted {
   const traced = new TracedText(label.text);
   const phrase = label.implied ? [] : traced.findPhrase(query);
@@ -58,7 +71,7 @@ function highlightLabel(label: Label, query: Query): Highlighted {
     phrase.length > 0
       ? traced.highlight(phrase)
       : highlightTerms(label.text, label.implied ? [] : query.terms);
-  return pieces.length > 1 ? pieces : ['', label.text, ''];
+  return pieces.length > 1 ? pieces : highlightAll(label.text);
 }
 
 function explainTerms(entry: Entry, terms: readonly Term[]): Explanation {
@@ -67,14 +80,18 @@ function explainTerms(entry: Entry, terms: readonly Term[]): Explanation {
     name: highlightTerms(entry.names[0].text, terms),
     reasons: entry.fields
       .filter((_, place) => place > 0 && needed.includes(place))
-      .map((field) => reasonIn(field, terms)),
+      .map((field) => ({
+        field: field.name,
+        values: valuesMatching(field, entry, terms),
+      })),
   };
 }
 
 function explainNearMiss(name: Label, query: Query): Explanation {
   const miss = nearMissIn(name, query);
-  const meant: Stretch[] = miss ? [[miss.start, miss.end]] : [];
-  return { name: new TracedText(name.text).highlight(meant), reasons: [] };
+  const meant =
+    miss && new TracedText(name.text).highlight([[miss.start, miss.end]]);
+  return { name: meant ?? highlightAll(name.text), reasons: [] };
 }
 
 /** Worked out only for the rows that are drawn, not for every result. */

@@ -2,12 +2,27 @@ import type { Activity, Exhibitor, Facility } from '../bundle/schema';
 import { FACILITY_LABELS, type FacilityType } from '../facilityTypes';
 import type { Guide } from '../Guide';
 import { sitesOf } from '../places';
+import type { Term } from './query';
+import { wordsOf } from './words';
 
 /** Anything that search can find. */
 export type Listing =
   | { kind: 'exhibitor'; record: Exhibitor }
   | { kind: 'activity'; record: Activity }
   | { kind: 'facility'; record: Facility };
+
+export type ListingKind = Listing['kind'];
+
+export function listingsOf({ content }: Guide): Listing[] {
+  return [
+    content.exhibitors.map((record): Listing => ({
+      kind: 'exhibitor',
+      record,
+    })),
+    content.activities.map((record): Listing => ({ kind: 'activity', record })),
+    content.facilities.map((record): Listing => ({ kind: 'facility', record })),
+  ].flat();
+}
 
 export type FieldName =
   | 'name'
@@ -42,6 +57,14 @@ const EVERYDAY_WORDS: Record<FacilityType, string> = {
 };
 
 const ACCESSIBLE_WORDS = 'wheelchair disabled disability';
+
+/** Whether the terms are whole words for this type, such as "loo" or "toilet". */
+export function meansType(terms: readonly Term[], type: FacilityType): boolean {
+  const words = wordsOf(`${FACILITY_LABELS[type]} ${EVERYDAY_WORDS[type]}`);
+  const isOne = ({ typed, alternatives }: Term): boolean =>
+    [typed, `${typed}s`, ...alternatives].some((word) => words.includes(word));
+  return terms.length > 0 && terms.every(isOne);
+}
 
 /** A listing's searchable text: its name first, then the most telling. */
 export function fieldsOf({ kind, record }: Listing, guide: Guide): Field[] {

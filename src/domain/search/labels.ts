@@ -78,6 +78,13 @@ export interface NearMiss {
 export function nearMissIn(label: Label, query: Query): NearMiss | null {
   const { letters, breaks } = label;
   const typed = query.letters;
+  // So few letters are convincing only as the whole of a name.
+  if (
+    typed.length <= SHORTEST_TYPO_LENGTH &&
+    letters.length > typed.length + 1
+  ) {
+    return null;
+  }
   const lastStart = letters.length - typed.length + 1;
   for (let word = 0; breaks[word] <= lastStart; word += 1) {
     const start = breaks[word];
@@ -86,8 +93,7 @@ export function nearMissIn(label: Label, query: Query): NearMiss | null {
       return { rank: RANK.nearMiss + RANK.whole, start, end };
     }
     const convincing =
-      typed.length >= UNFINISHED_TYPO_LENGTH ||
-      (typed.length > SHORTEST_TYPO_LENGTH && breaks.includes(end));
+      typed.length >= UNFINISHED_TYPO_LENGTH || breaks.includes(end);
     if (end >= 0 && convincing) {
       const rank = start === 0 ? RANK.start : RANK.wordStart;
       return { rank: RANK.nearMiss + rank, start, end };

@@ -24,11 +24,21 @@ function isFiller(word: string, isLast: boolean): boolean {
   return FILLERS.includes(word) || (isLast && 'and'.startsWith(word));
 }
 
-function termsOf(words: string[]): Term[] {
-  const telling = words.filter(
+function tellingWords(words: string[]): string[] {
+  // A block letter alone would match every word that starts with it.
+  if (/^(site )?[a-z] \d+$/.test(words.join(' '))) {
+    return [words.slice(-2).join('')];
+  }
+  const withoutFillers = words.filter(
     (word, index) => !isFiller(word, index === words.length - 1),
   );
-  return (telling.join('').length < QUERY_LENGTH.min ? words : telling)
+  const saysEnough = (list: string[]): boolean =>
+    list.some((word) => word.length >= QUERY_LENGTH.min);
+  return [withoutFillers, words].find(saysEnough) ?? [];
+}
+
+function termsOf(words: string[]): Term[] {
+  return tellingWords(words)
     .map((typed) => ({
       typed,
       alternatives: /..[^s]s$/.test(typed) ? [typed.slice(0, -1)] : [],
@@ -51,6 +61,6 @@ export function parseQuery(text: string): Query | null {
     letters,
     breaks,
     literal: mostlyPunctuation || partOfAnd ? folded : null,
-    terms: mostlyPunctuation ? [] : termsOf(words),
+    terms: termsOf(words),
   };
 }

@@ -1,0 +1,55 @@
+import type { FacilityType } from '../facilityTypes';
+import type { Entry } from './Entry';
+import { meansType, type ListingKind } from './fields';
+import type { SearchResults } from './SearchIndex';
+
+/** One line of the list of results. */
+export type OutlineLine =
+  | { line: 'nearest'; type: FacilityType }
+  | { line: 'heading' | 'showAll'; kind: ListingKind; count: number }
+  | { line: 'result'; entry: Entry };
+
+/** How many results a group shows at first, by the number of groups. */
+const FIRST_FEW = [0, 8, 4, 3];
+
+function typeAskedFor({ facility, query }: SearchResults): FacilityType | null {
+  const types = facility.flatMap(({ listing }) =>
+    listing.kind === 'facility' ? listing.record.type : [],
+  );
+  return [...new Set(types)].find((it) => meansType(query.terms, it)) ?? null;
+}
+
+export function resultLines(entries: readonly Entry[]): OutlineLine[] {
+  return entries.map((entry) => ({ line: 'result', entry }));
+}
+
+/**
+ * The first few results of each group, so that none is buried under another.
+ * Someone who asks for a type of facility gets those first, and the way to the
+ * nearest.
+ */
+export function outlineOf(results: SearchResults): OutlineLine[] {
+  const few = FIRST_FEW[results.kinds.length];
+  const group = (kind: ListingKind): OutlineLine[] => {
+    const entries = results[kind];
+    const heading = { line: 'heading', kind, count: entries.length } as const;
+    // "Show all" takes as much room as one more result.
+    return entries.length <= few + 1
+      ? [heading, ...resultLines(entries)]
+      : [
+          heading,
+          ...resultLines(entries.slice(0, few)),
+          { ...heading, line: 'showAll' },
+        ];
+  };
+  const type = typeAskedFor(results);
+  if (!type) {
+    return results.kinds.flatMap(group);
+  }
+  const others = results.kinds.filter((kind) => kind !== 'facility');
+  return [
+    { line: 'nearest', type },
+    ...group('facility'),
+    ...others.flatMap(group),
+  ];
+}
