@@ -1,7 +1,7 @@
 import { walkingMinutes } from '../../domain/distance';
 import { accuracyLabel } from '../../domain/fix';
 import { AWAY_FROM_SITE_METRES } from '../../domain/heading/directions';
-import type { Stage } from './Journey';
+import type { Journey, Stage } from './Journey';
 
 /** The status line. While walking, the direction takes its place. */
 export const STAGE_WORDS: Record<Stage, string | null> = {

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactNode } from 'react';
 import { Frame } from '../../components/Card';
 import { Chip, ChipStrip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ListBand } from '../../components/ListRow';
+import { RowList } from '../../components/RowList';
 import { FACILITY_LABELS, FACILITY_TYPES } from '../../domain/facilityTypes';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import {
@@ -24,9 +24,6 @@ import { NearbyRow } from './components/NearbyRow';
 import { NoFixBanner } from './components/NoFixBanner';
 import { NearbyList } from './NearbyList';
 
-/** Otherwise the list scrolls after its top row when a nearer one overtakes it. */
-const STAY_PUT = { disabled: true };
-
 const Rows = observer(function Rows({ list }: { list: NearbyList }): ReactNode {
   const { type, rows, byDistance } = list;
   const label = FACILITY_LABELS[type];
@@ -40,10 +37,9 @@ const Rows = observer(function Rows({ list }: { list: NearbyList }): ReactNode {
     );
   }
   return (
-    <FlashList
+    <RowList
       key={type}
       data={rows}
-      keyExtractor={(facility) => facility.id}
       renderItem={({ item }) => <NearbyRow facility={item} list={list} />}
       ListHeaderComponent={
         <>
@@ -53,7 +49,6 @@ const Rows = observer(function Rows({ list }: { list: NearbyList }): ReactNode {
           />
         </>
       }
-      maintainVisibleContentPosition={STAY_PUT}
       onScrollBeginDrag={() => list.begin('drag')}
       onScrollEndDrag={() => list.end('drag')}
     />

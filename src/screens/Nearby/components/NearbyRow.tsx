@@ -9,6 +9,7 @@ import type { Facility } from '../../../domain/bundle/schema';
 import { distanceLabel } from '../../../domain/distance';
 import { bearingBetween, metresBetween } from '../../../domain/geo';
 import { compassPointOf } from '../../../domain/heading/directions';
+import { dotted, spoken } from '../../../domain/text';
 import { useStack } from '../../../hooks/useStack';
 import { useHeading, usePosition } from '../../../hooks/useStores';
 import { space, themedStyles, useTheme } from '../../../theme';
@@ -43,7 +44,7 @@ const Way = observer(function Way({ facility, list }: Props): ReactNode {
   return (
     <Tap
       {...holdingStill(list)}
-      label={`Compass to ${facility.name}${distance ? `, ${distance}` : ''}`}
+      label={spoken(`Compass to ${facility.name}`, distance)}
       onPress={() =>
         stack.navigate('Compass', { kind: 'facility', id: facility.id })
       }
@@ -77,13 +78,13 @@ export const NearbyRow = memo(function NearbyRow({
   const stack = useStack();
   const { cramped } = useTheme();
   const { id, name, type, note, accessible } = facility;
-  const detail = [accessible && 'Accessible', note].filter(Boolean).join(' · ');
+  const access = accessible === true && 'Accessible';
   return (
     <ListRow
       {...holdingStill(list)}
-      label={detail ? `${name}, ${detail}` : name}
+      label={spoken(name, access, note)}
       title={name}
-      detail={detail}
+      detail={dotted(access, note)}
       leading={!cramped && <IconDisc {...FACILITY_LOOKS[type]} />}
       control={<Way key={id} facility={facility} list={list} />}
       onPress={() => stack.navigate('Facility', { id })}

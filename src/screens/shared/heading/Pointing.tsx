@@ -2,14 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import {
   Animated,
-  Easing,
   useAnimatedValue,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { turnBetween, wrap360 } from '../../../domain/geo';
 import { useHeading } from '../../../hooks/useStores';
-import { useTheme } from '../../../theme';
+import { glide, useTheme } from '../../../theme';
 
 interface Props {
   /** Degrees from true north. */
@@ -33,16 +32,9 @@ function useRotation(
   useEffect(() => {
     const turn = turnBetween(target.current, angle ?? target.current);
     target.current += turn;
-    if (reducedMotion) {
-      value.setValue(target.current);
-    } else if (turn !== 0) {
-      Animated.timing(value, {
-        toValue: target.current,
-        duration: GLIDE_MILLISECONDS + Math.abs(turn),
-        easing: Easing.linear,
-        isInteraction: false,
-        useNativeDriver: true,
-      }).start();
+    if (turn !== 0) {
+      const duration = GLIDE_MILLISECONDS + Math.abs(turn);
+      glide(value, target.current, reducedMotion ? 0 : duration);
     }
   }, [angle, reducedMotion, value]);
   return useMemo(
