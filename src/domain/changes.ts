@@ -3,6 +3,7 @@ import { distanceLabel } from './distance';
 import { metresBetween, type LatLng } from './geo';
 import { siteLabel, sitesOf } from './places';
 import { whenLabel, type ActivityTimes } from './schedule/timing';
+import { compareText } from './text';
 
 /** The facts about a favourite that a visitor plans around. */
 export interface Listing extends LatLng {
@@ -22,14 +23,16 @@ export interface Difference {
 const MOVE_METRES = 30;
 
 export function listingOf(target: Exhibitor | Activity): Listing {
-  const { lat, lng } = target;
   if ('title' in target) {
-    const { day, start, end, locationName: where } = target;
+    const { lat, lng, day, start, end, locationName: where } = target;
     const cancelled = Boolean(target.cancelled);
     return { lat, lng, where, times: { day, start, end }, cancelled };
   }
-  const numbers = sitesOf(target).map((site) => site.siteNumber);
-  const where = numbers.sort().join(', ');
+  const sites = sitesOf(target).sort((a, b) =>
+    compareText(a.siteNumber, b.siteNumber),
+  );
+  const [{ lat, lng }] = sites;
+  const where = sites.map((site) => site.siteNumber).join(', ');
   return { lat, lng, where, times: null, cancelled: false };
 }
 

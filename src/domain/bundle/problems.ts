@@ -47,7 +47,7 @@ export const shapeErrorWords: z.core.$ZodErrorMap = (issue) => {
   }
   return issue.code === 'invalid_value'
     ? `must be one of: ${issue.values.join(', ')}`
-    : undefined;
+    : 'is out of range';
 };
 
 export function describeProblem(problem: BundleProblem): string {

@@ -1,3 +1,4 @@
+import { isInside, padBounds } from '../geo';
 import { compareActivities } from '../schedule/timing';
 import { compareText, sortByName } from '../text';
 import {
@@ -6,7 +7,7 @@ import {
   shapeErrorWords,
   type BundleProblem,
 } from './problems';
-import { pruneRecords, type PrunedRecords } from './prune';
+import { SITE_MARGIN_METRES, pruneRecords, type PrunedRecords } from './prune';
 import {
   bundleSchema,
   type EventDay,
@@ -147,6 +148,19 @@ export function validateBundle(json: unknown): BundleVerdict {
   const { sitePlan, ...bundle } = parsed.data;
   const days = resolveDays(bundle);
   const faults = [...repeatedIds(bundle), ...days.problems];
+  if (
+    !isInside(
+      bundle.siteCentre,
+      padBounds(bundle.mapBounds, SITE_MARGIN_METRES),
+    )
+  ) {
+    faults.push(
+      rejection(
+        'siteCentre',
+        'is outside mapBounds: check both for a missing minus sign',
+      ),
+    );
+  }
   if (faults.length > 0) {
     return { accepted: false, problems: faults };
   }
