@@ -69,17 +69,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.mts'],
-      parser: '@typescript-eslint/parser',
-      plugins: ['@typescript-eslint'],
-      rules: {
-        'no-undef': 'off',
-        'no-unused-vars': 'off',
-        '@typescript-eslint/no-unused-vars': 'error',
-      },
-    },
-    {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx'],
       excludedFiles: ['__tests__/**', 'e2e/**'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
@@ -88,6 +78,11 @@ module.exports = {
           { allowExpressions: true },
         ],
       },
+    },
+    {
+      // `const Row = observer(function Row() {…})` is how MobX names a component.
+      files: ['*.tsx'],
+      rules: { '@typescript-eslint/no-shadow': 'off' },
     },
     {
       files: ['src/domain/**'],

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
@@ -13,6 +20,13 @@ interface Props extends TapProps {
   iconOnly?: boolean;
 }
 
+/** How much of the strip stays in view before the chip that it opens on. */
+const LEAD_IN = 120;
+
+const RevealContext = createContext<
+  ((event: LayoutChangeEvent) => void) | undefined
+>(undefined);
+
 export function Chip({
   role = 'radio',
   selected = false,
@@ -22,9 +36,12 @@ export function Chip({
 }: Props): ReactNode {
   const styles = useStyles();
   const ink = selected ? 'paper' : 'ink';
+  const reveal = useContext(RevealContext);
+  const [opensHere] = useState(role === 'radio' && selected);
   return (
     <Tap
       {...tap}
+      onLayout={opensHere ? reveal : undefined}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       style={[styles.chip, selected && styles.selected]}
@@ -58,9 +75,20 @@ export function ChipStrip({
   children,
 }: StripProps): ReactNode {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const reveal = useCallback(
+    ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+      scroller.current?.scrollTo({
+        x: Math.max(0, layout.x - LEAD_IN),
+        animated: false,
+      });
+    },
+    [],
+  );
   return (
     <View style={[styles.strip, Boolean(pinned) && styles.pinning]}>
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -70,7 +98,7 @@ export function ChipStrip({
           aria-label={label}
           style={[styles.line, !pinned && styles.toEdge]}
         >
-          {children}
+          <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>
       {pinned}

@@ -14,7 +14,7 @@ import { Type } from '../../components/Type';
 import type { LatLng } from '../../domain/geo';
 import { CAR_ID } from '../../domain/places';
 import { useLivePosition } from '../../hooks/useLivePosition';
-import { useGuide, useMap, useServices, useSpots } from '../../hooks/useStores';
+import { useGuide, useServices, useSpots } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
 import { LocationHelp } from '../shared/LocationHelp';
 import { PinPlacer } from '../shared/map/PinPlacer';
@@ -31,7 +31,6 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
 }: ScreenProps<'SaveSpot'>): ReactNode {
   const { isCar, byHand: handChosen = false } = route.params;
   const spots = useSpots();
-  const map = useMap();
   const services = useServices();
   const { siteCentre } = useGuide().content;
   const position = useLivePosition(handChosen ? 'ifAllowed' : 'ask');
@@ -58,11 +57,7 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
       saveUnasked();
     }
   }, [isCar, goodFix]);
-  useEffect(() => {
-    if (!handChosen) {
-      map.showDot();
-    }
-  }, [handChosen, map]);
+
   useEffect(() => {
     if (saved) {
       navigation.popTo('Spot', { id });

@@ -37,24 +37,17 @@ export const CategoryChips = observer(function CategoryChips({
   const styles = useStyles();
   const { categories } = useGuide().content;
   const [open, setOpen] = useState(false);
-  // One that is picked from the sheet moves to the front, where it can be seen.
-  const [picked, setPicked] = useState({ id: chosen, times: 0 });
-  const inStrip = [
-    ...categories.filter(({ id }) => id === picked.id),
-    ...categories.filter(({ id }) => id !== picked.id),
-  ];
+  // A fresh strip opens scrolled to the category that was picked from the sheet.
+  const [picks, setPicks] = useState(0);
 
   function pick(id: string | null): void {
     setOpen(false);
-    setPicked({ id, times: picked.times + 1 });
+    setPicks(picks + 1);
     onChoose(id);
   }
 
-  function chips(
-    list: typeof categories,
-    choose: Props['onChoose'],
-  ): ReactNode {
-    return [ALL, ...list].map(({ id, name }) => (
+  function chips(choose: Props['onChoose']): ReactNode {
+    return [ALL, ...categories].map(({ id, name }) => (
       <CategoryChip
         key={id ?? ''}
         id={id}
@@ -68,7 +61,7 @@ export const CategoryChips = observer(function CategoryChips({
   return (
     <>
       <ChipStrip
-        key={picked.times}
+        key={picks}
         label="Category"
         pinned={
           categories.length > 3 && (
@@ -81,11 +74,11 @@ export const CategoryChips = observer(function CategoryChips({
           )
         }
       >
-        {chips(inStrip, onChoose)}
+        {chips(onChoose)}
       </ChipStrip>
       {open && (
         <Dialog title="Categories" onClose={() => setOpen(false)}>
-          <ChipCloud label="Categories">{chips(categories, pick)}</ChipCloud>
+          <ChipCloud label="Categories">{chips(pick)}</ChipCloud>
         </Dialog>
       )}
     </>
