@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { usePosition } from '../../../hooks/useStores';
 import { LocationHelp } from '../../shared/LocationHelp';
-import { SheetBody } from './Sheet';
+import { SheetBody } from './SheetBody';
 
 /** Why the location button has no dot to show yet. */
 export const LocationNotice = observer(function LocationNotice(): ReactNode {

@@ -1,18 +1,22 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RowList } from '../../../components/RowList';
 import { stateOf } from '../../../domain/schedule/timing';
 import { useClock, useGuide } from '../../../hooks/useStores';
 import { tallyOf, type Pin } from '../../../map/markers';
 import { useTheme } from '../../../theme';
 import { PlaceRow } from './PlaceRow';
-import { SheetTitle } from './Sheet';
+import { SheetTitle } from './SheetBody';
 
 const ROW_HEIGHT = 68;
 
 /** The half row shows that there is more to scroll to. */
 const MOST_ROWS = 4.5;
+
+function keyOf({ kind, id, siteNumber }: Pin): string {
+  return `${kind} ${id} ${siteNumber}`;
+}
 
 /** Everything at one marker. Activities that have ended go to the foot. */
 export const PlaceList = observer(function PlaceList({
@@ -40,7 +44,9 @@ export const PlaceList = observer(function PlaceList({
     <>
       {!cramped && title}
       <View style={[styles.list, { height }]}>
-        <FlashList
+        <RowList
+          key={keyOf(pins[0])}
+          keyExtractor={keyOf}
           data={rows}
           ListHeaderComponent={cramped ? title : null}
           getItemType={({ kind }) => kind}

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { MapPackFile } from '../../../domain/bundle/hostFiles';
 import { useMapView } from '../../../hooks/useMapView';
 import { mapLayers, type MapSources } from '../../../map/description';
@@ -21,11 +20,10 @@ export function MapCanvas({
   ...view
 }: MapCanvasProps): ReactNode {
   const MapView = useMapView();
-  const { scheme, textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { scheme, totalScale } = useTheme();
   const layers = useMemo(
-    () => mapLayers({ scheme, labelFont, textScale: textScale * fontScale }),
-    [scheme, labelFont, textScale, fontScale],
+    () => mapLayers({ scheme, labelFont, textScale: totalScale }),
+    [scheme, labelFont, totalScale],
   );
   const description = useMemo(() => ({ sources, layers }), [sources, layers]);
   return <MapView {...view} styleUrl={styleUrl} description={description} />;
