@@ -13,8 +13,9 @@ const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
-/** Work and rendering can each cause the other; first launch takes three turns. */
+/** Work and rendering can each cause the other, so settling takes a few turns. */
 const SETTLING_TURNS = 4;
+const FRAME = 16;
 /** Animations and toasts are over by then, and an endless one costs per frame. */
 const LONGEST_UI_WAIT = 10_000;
 
@@ -30,6 +31,16 @@ function control(name: Name) {
   return screen.queryByLabelText(name) ?? screen.getByText(name);
 }
 
+/** Those of `names` that are shown as whole texts, in the order drawn. */
+export function namesOnScreen(names: string[]) {
+  const nameOf = new Map(
+    names.flatMap((name) =>
+      screen.queryAllByText(name).map((text) => [text, name]),
+    ),
+  );
+  return screen.getAllByText(/./).flatMap((text) => nameOf.get(text) ?? []);
+}
+
 /** The real app on an empty simulated phone, not yet started. */
 export async function installApp({ clients, ...options }: AppOptions = {}) {
   const { phone, host } = await createPhone(options);
@@ -42,7 +53,7 @@ export async function installApp({ clients, ...options }: AppOptions = {}) {
 
   async function pass(milliseconds: number) {
     await act(async () => {
-      jest.advanceTimersByTime(Math.min(milliseconds, LONGEST_UI_WAIT));
+      jest.advanceTimersByTime(Math.min(milliseconds + FRAME, LONGEST_UI_WAIT));
       await phone.clock.advance(milliseconds);
     });
   }

@@ -59,7 +59,7 @@ export function anActivity(title: string, more?: Partial<Activity>): Activity {
 }
 
 /** 143.67 m from the centre, at 39.29°. */
-const BOREE_CREEK = { lat: -35.099, lng: 147.001 };
+export const BOREE_CREEK = { lat: -35.099, lng: 147.001 };
 
 const exhibitors = [
   anExhibitor('Acacia Fencing', {

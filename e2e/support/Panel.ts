@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+const NAME = 'Preview controls';
+
 /** The preview's control panel, worked by its labels as a person would. */
 export class Panel {
   constructor(private readonly page: Page) {}
@@ -33,18 +35,31 @@ export class Panel {
     );
   }
 
-  /** Opens the panel for `work` and closes it after, unless it is always there. */
-  async use(work: (panel: Locator) => Promise<unknown>) {
-    const name = 'Preview controls';
-    const handle = this.page.getByRole('button', { name });
+  /** Works a control that reloads the page, and waits until it has. */
+  async restartBy(text: string) {
+    const panel = await this.open();
+    await Promise.all([
+      this.page.waitForEvent('load'),
+      panel.getByText(text).click(),
+    ]);
+  }
+
+  private async use(work: (panel: Locator) => Promise<unknown>) {
+    await work(await this.open());
+    await this.pullHandle();
+  }
+
+  private async open() {
     await this.page.getByRole('region', { name: 'Status bar' }).waitFor();
+    await this.pullHandle();
+    return this.page.getByRole('complementary', { name: NAME });
+  }
+
+  /** A wide window has no handle, since its panel is always open. */
+  private async pullHandle() {
+    const handle = this.page.getByRole('button', { name: NAME });
     if (await handle.isVisible()) {
       await handle.click();
-    }
-    await work(this.page.getByRole('complementary', { name }));
-    const opened = this.page.getByRole('button', { name, expanded: true });
-    if (await opened.isVisible()) {
-      await opened.click();
     }
   }
 }

@@ -28,6 +28,41 @@ export class Phone {
       .filter({ visible: true });
   }
 
+  /** Those of `names` that are shown as whole texts, from top to bottom. */
+  async namesOnScreen(names: string[]) {
+    const texts = names
+      .map((name) => this.text(name))
+      .reduce((a, b) => a.or(b));
+    // A recycling list's rows are not in the page in the order that they show.
+    return texts.evaluateAll((elements) =>
+      elements
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map((element) => element.textContent),
+    );
+  }
+
+  async openFromMore(tile: string) {
+    await this.tab('More').click();
+    await this.text(tile).click();
+  }
+
+  async openCompass(exhibitorId: string) {
+    await this.openLink(`exhibitor/${exhibitorId}`);
+    await this.button('Compass').click();
+  }
+
+  async writeFeedback(message: string) {
+    await this.openFromMore('Feedback');
+    await this.page.getByRole('textbox', { name: 'Message' }).fill(message);
+  }
+
+  /** Hands the running app a link, such as `exhibitor/17`. */
+  openLink(path: string) {
+    return this.page.evaluate((it) => window.phone.openLink(it), path);
+  }
+
   set(change: Partial<Conditions>) {
     return this.page.evaluate((it) => window.phone.set(it), change);
   }

@@ -33,7 +33,7 @@ const SYSTEM_ACCURACY = { clean: 10, disturbed: 45 };
 /** The readings that one watcher gets, all from the same moving attitude. */
 class SensorFeed {
   earth: Vector;
-  private time = 0;
+  private time: number;
   private attitude: Attitude;
   private lastSystemHeading: number | null = null;
   private readonly reportedAbsent = new Set<SensorName>();
@@ -42,6 +42,7 @@ class SensorFeed {
 
   constructor(listener: MotionListener, start: Conditions, instant: number) {
     this.listener = listener;
+    this.time = instant;
     this.attitude = start;
     this.earth = earthField(start.position, instant);
     this.raw = start.rawSensors;

@@ -18,6 +18,11 @@ function restart(): void {
   window.location.reload();
 }
 
+function restartAfter(change: () => void): void {
+  change();
+  restart();
+}
+
 export function Panel(): ReactElement {
   const phone = usePhone();
   const reset = (): Promise<void> =>
@@ -66,18 +71,22 @@ export function Panel(): ReactElement {
           />
           <Switch label="No GPS signal" name="gpsSignal" inverted />
           <Switch label="Magnetic disturbance" name="disturbed" />
-          <Switch label="iPhone-like bias" name="rawSensors" inSettings />
           <Switch
             label="No gyroscope"
             name="hasGyroscope"
             inverted
-            inSettings
+            through={phone.inSettings}
           />
           <Switch
             label="No compass"
             name="hasMagnetometer"
             inverted
-            inSettings
+            through={phone.inSettings}
+          />
+          <Switch
+            label="iPhone-like bias (restarts the app)"
+            name="rawSensors"
+            through={restartAfter}
           />
         </Group>
       </div>

@@ -28,19 +28,18 @@ interface SwitchProps {
   name: ConditionOf<boolean>;
   /** The switch is on when the condition is false. */
   inverted?: boolean;
-  /** The app notices this change only when it comes back to the front. */
-  inSettings?: boolean;
+  /** Makes the change, where the app would not otherwise notice it. */
+  through?(flip: () => void): void;
 }
 
 export function Switch({
   label,
   name,
   inverted = false,
-  inSettings = false,
+  through = (flip) => flip(),
 }: SwitchProps): ReactElement {
   const phone = usePhone();
   const value = useCondition(name);
-  const flip = (): void => phone.set({ [name]: !value });
   return (
     <label className="row">
       {label}
@@ -48,7 +47,7 @@ export function Switch({
         type="checkbox"
         role="switch"
         checked={value !== inverted}
-        onChange={inSettings ? () => phone.inSettings(flip) : flip}
+        onChange={() => through(() => phone.set({ [name]: !value }))}
       />
     </label>
   );

@@ -62,12 +62,12 @@ export class BrowserPhone extends SimulatedPhone {
   }
 
   /** Leaves the app, makes a change and comes back, so the app looks again. */
-  inSettings(change: () => void): void {
+  readonly inSettings = (change: () => void): void => {
     const { foreground } = this.conditions.value;
     this.set({ foreground: false });
     change();
     this.set({ foreground });
-  }
+  };
 
   /** Sets the clock to a date and an `HH:MM` time at the event. */
   setClock(date: string, time: string): void {
