@@ -1,0 +1,19 @@
+import { useEffect, type ReactElement } from 'react';
+import { StandaloneMessage } from '../../src/components/StandaloneMessage';
+import { device } from './device';
+
+interface Props {
+  problems: string[];
+}
+
+/** The only screen of a build that lacks its host address or Mapbox token. */
+export function MissingConfig({ problems }: Props): ReactElement {
+  useEffect(() => device.hideSplash(), []);
+  return (
+    <StandaloneMessage
+      icon="cog-outline"
+      title="This build is not set up"
+      hint={`${problems.join('\n')}\n\nFill in phone.config.json, as docs/phone-build.md describes, then build again.`}
+    />
+  );
+}
