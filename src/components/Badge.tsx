@@ -17,7 +17,9 @@ export function Badge({ tone, icon, label }: Props): ReactNode {
   const { ink, wash } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colours[wash] }]}>
-      {icon && <Icon name={icon} size={14} colour={ink} />}
+      {icon && (
+        <Icon name={icon} size={icon === 'circle' ? 9 : 14} colour={ink} />
+      )}
       <Type variant="small" colour={ink} style={styles.label}>
         {label}
       </Type>
@@ -32,6 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    marginVertical: 2,
     paddingVertical: 2,
     paddingHorizontal: space.sm,
     borderRadius: 6,

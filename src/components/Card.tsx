@@ -3,10 +3,20 @@ import { View, type ViewProps } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
 import { Type } from './Type';
 
+interface FrameProps extends ViewProps {
+  /** Runs on to the tab bar, with no bottom edge. */
+  open?: boolean;
+}
+
 /** Outlined paper that clips what it holds: a list or a map. */
-export function Frame({ style, ...view }: ViewProps): ReactNode {
+export function Frame({ open, style, ...view }: FrameProps): ReactNode {
   const styles = useStyles();
-  return <View {...view} style={[styles.paper, styles.frame, style]} />;
+  return (
+    <View
+      {...view}
+      style={[styles.paper, styles.frame, open && styles.open, style]}
+    />
+  );
 }
 
 interface Props {
@@ -39,6 +49,12 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.paper,
   },
   frame: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  open: {
+    marginBottom: -space.md,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   title: {
     paddingHorizontal: space.md,
     paddingTop: space.md,

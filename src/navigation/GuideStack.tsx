@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { autorun } from 'mobx';
+import { reaction } from 'mobx';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import type { LinkTarget } from '../domain/links';
 import { useLinks } from '../hooks/useStores';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { ActivityScreen } from '../screens/Activity/ActivityScreen';
@@ -37,21 +38,21 @@ export function GuideStack(): ReactNode {
   const [ready, setReady] = useState(false);
   const links = useLinks();
 
-  useEffect(
-    () =>
-      autorun(() => {
-        if (ready && links.waiting) {
-          const { target } = links.waiting;
-          links.clear();
-          container.dispatch(
-            target
-              ? StackActions.push(DETAIL_ROUTES[target.kind], { id: target.id })
-              : StackActions.push('UnknownLink'),
-          );
-        }
-      }),
-    [container, links, ready],
-  );
+  useEffect(() => {
+    function follow({ target }: { target: LinkTarget | null }): void {
+      links.clear();
+      container.dispatch(
+        target
+          ? StackActions.push(DETAIL_ROUTES[target.kind], { id: target.id })
+          : StackActions.push('UnknownLink'),
+      );
+    }
+    return reaction(
+      () => ready && links.waiting,
+      (link) => link && follow(link),
+      { fireImmediately: true },
+    );
+  }, [container, links, ready]);
 
   const theme = useMemo(
     () => ({

@@ -59,7 +59,7 @@ export const ExhibitorsScreen = observer(
         }
       >
         <CategoryChips chosen={category?.id ?? null} onChoose={choose} />
-        <Frame>
+        <Frame open={!category}>
           {any ? (
             <RowList
               key={category?.id}

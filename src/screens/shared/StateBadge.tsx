@@ -9,7 +9,7 @@ export function StateBadge({ state }: { state: ShownState }): ReactNode {
     case 'upcoming':
       return null;
     case 'live':
-      return <Badge tone="action" icon="circle-medium" label={label} />;
+      return <Badge tone="action" icon="circle" label={label} />;
     case 'today':
       return <Badge tone="plain" label={label} />;
     case 'cancelled':

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RowList } from '../../../components/RowList';
 import { Type } from '../../../components/Type';
 import type { Activity } from '../../../domain/bundle/schema';
@@ -43,8 +43,13 @@ export function Timeline({ activities, calendar }: Props): ReactNode {
     return atNow && rows.indexOf(atNow);
   });
   return (
-    <RowList data={rows} renderItem={drawRow} initialScrollIndex={firstRow} />
+    <View style={styles.timeline}>
+      <RowList data={rows} renderItem={drawRow} initialScrollIndex={firstRow} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  timeline: { flex: 1, marginBottom: -space.md },
+  heading: { paddingBottom: space.sm },
+});
