@@ -12,7 +12,7 @@ import { palettes } from '../src/theme/palettes';
 
 const FOLDER = path.join(__dirname, '../src/assets/pins');
 const STAR_GOLD = '#FFC933';
-const { action, gumDeep, ink, onBadge, paper } = palettes.light;
+const { action, gumDeep, ink, liveWash, onBadge, paper } = palettes.light;
 
 function svg(size: number, ...shapes: string[]): string {
   const pixels = size * MAP_IMAGE_SCALE;
@@ -45,7 +45,9 @@ function drawings(): Record<string, string> {
     );
     all[`${name}Selected`] = svg(
       SELECTED_PIN_SIZE,
-      disc(SELECTED_PIN_SIZE, action, ink),
+      // The outer ring hides the count of a shared marker beneath.
+      disc(SELECTED_PIN_SIZE, liveWash, action),
+      disc(SELECTED_PIN_SIZE - 15, action, ink),
       glyph(icon, 24, `fill="${ink}"`),
     );
   }

@@ -42,7 +42,7 @@ export type MapImageName =
 
 /** Widths in points. */
 export const PIN_SIZE = 30;
-export const SELECTED_PIN_SIZE = 42;
+export const SELECTED_PIN_SIZE = 56;
 
 /** Pixels to a point in every pin image. */
 export const MAP_IMAGE_SCALE = 3;

@@ -13,7 +13,7 @@ export const FACILITY_LOOKS: Record<FacilityType, BadgeLook> = {
   toilet: { icon: 'human-male-female', colour: '#24528F' },
   water: { icon: 'water', colour: '#0B7285' },
   info: { icon: 'information-variant', colour: '#4B4A9E' },
-  firstAid: { icon: 'hospital', colour: '#0B7A3B' },
+  firstAid: { icon: 'medical-bag', colour: '#0B7A3B' },
   lostChildren: { icon: 'human-male-child', colour: '#B3261E' },
   gate: { icon: 'gate', colour: '#3D3930' },
   parking: { icon: 'parking', colour: '#1F62C4' },

@@ -37,7 +37,7 @@ function countLayer(look: MapLook, parts: LayerParts): MapLayer {
 /** A count on the shoulder of an icon that stands for several places. */
 export function tallyLayers(look: MapLook, source: string): MapLayer[] {
   const { paper, ink } = palettes.light;
-  const shoulder = [15, -8];
+  const shoulder = [14, -8];
   const shared = {
     minzoom: ZOOMS.icons,
     filter: ['all', ['>', ['get', 'count'], 1], ['!', is('form', 'crowd')]],

@@ -174,7 +174,7 @@ export function planLabelLayers(look: MapLook): Record<PlanLabel, MapLayer> {
     }),
     repeatedBlocks: names('repeated-block', {
       ...blocks,
-      minzoom: ZOOMS.sites,
+      minzoom: ZOOMS.lanes,
       filter: [...atPoints('block'), ['get', 'repeat']],
     }),
     minor: names('minor', {

@@ -13,12 +13,6 @@ import {
 import { ICON_SCALE, tallyLayers } from './pins';
 
 function starLayers(look: MapLook): MapLayer[] {
-  const ifAlone = (alone: unknown, shared: unknown): unknown[] => [
-    'case',
-    ['get', 'alone'],
-    alone,
-    shared,
-  ];
   return [
     labelLayer(look, {
       id: 'stars-names',
@@ -27,16 +21,24 @@ function starLayers(look: MapLook): MapLayer[] {
       layout: under(look, PIN_SIZE),
     }),
     iconLayer({
-      id: 'stars-icons',
+      id: 'stars-alone',
       source: 'stars',
-      layout: {
-        'icon-image': 'star',
-        'icon-size': byZoom(14, ifAlone(0.7, 0.55), 17, ifAlone(1, 0.7)),
-        'icon-offset': ifAlone(['literal', [0, 0]], ['literal', [-21, -16]]),
-      },
+      filter: ['get', 'alone'],
+      layout: { 'icon-image': 'star', 'icon-size': ICON_SCALE },
     }),
   ];
 }
+
+const SHOULDER_STARS = iconLayer({
+  id: 'stars-on-shoulders',
+  source: 'stars',
+  filter: ['!', ['get', 'alone']],
+  layout: {
+    'icon-image': 'star',
+    'icon-size': byZoom(14, 0.55, 17, 0.7),
+    'icon-offset': [-23, -17],
+  },
+});
 
 function spotLayers(look: MapLook): MapLayer[] {
   return [
@@ -114,6 +116,7 @@ export function visitorLayers(look: MapLook): MapLayer[] {
     ...starLayers(look),
     ...spotLayers(look),
     ...selectionLayers(look),
+    SHOULDER_STARS,
     ...locationLayers(look),
   ];
 }

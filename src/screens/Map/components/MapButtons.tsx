@@ -65,12 +65,12 @@ export const MapButtons = observer(function MapButtons({
       {!covered && slots > buttons.length + 2 && (
         <View style={styles.column}>
           <RoundButton
-            icon="magnify-plus-outline"
+            icon="plus"
             label="Zoom in"
             onPress={() => map.zoomBy(1)}
           />
           <RoundButton
-            icon="magnify-minus-outline"
+            icon="minus"
             label="Zoom out"
             onPress={() => map.zoomBy(-1)}
           />
