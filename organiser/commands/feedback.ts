@@ -20,9 +20,9 @@ function exportFeedback(dir: string, { bundle, out }: FeedbackOptions): void {
   } else {
     process.stdout.write(csv);
   }
-  for (const name of unreadable) {
+  for (const { name, error } of unreadable) {
     console.error(
-      `${join(dir, name)} was left out: it cannot be read as an item of feedback.`,
+      `${join(dir, name)} was left out, as it is not an item of feedback (${error}).`,
     );
     process.exitCode = 1;
   }

@@ -13,6 +13,9 @@ const BYTE_ORDER_MARK = '\ufeff';
  */
 const MISREAD_BY_EXCEL = /^(\s*[=+\-@＝＋－＠]|[\t\r]|0\d+$|\d{12,}$)/;
 
+/** Control characters could drive the terminal that the CSV is printed in. */
+const UNPRINTABLE = /(?![\t\r\n])\p{Cc}/gu;
+
 /** "2027-09-21 14:05", which Excel takes as a time in any country. */
 function clockIn(timeZone: string | undefined): Intl.DateTimeFormat {
   return refusingAs(
@@ -52,5 +55,5 @@ export function feedbackCsv(
   const csv = Papa.unparse([Object.keys(columns), ...rows], {
     escapeFormulae: MISREAD_BY_EXCEL,
   });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return `${BYTE_ORDER_MARK}${csv.replace(UNPRINTABLE, '\ufffd')}\r\n`;
 }

@@ -8,6 +8,7 @@ import {
   type FeedbackPost,
 } from '../../src/domain/feedback';
 import { HOUR } from '../../src/domain/time';
+import { checkItem, type Checked } from './check';
 
 const storedFeedbackSchema = feedbackPostSchema.safeExtend({
   receivedAt: z.iso.datetime(),
@@ -18,8 +19,8 @@ export type StoredFeedback = z.output<typeof storedFeedbackSchema>;
 export interface FolderContents {
   /** In the order that they were written on visitors' phones. */
   items: StoredFeedback[];
-  /** The names of JSON files that do not hold an item. */
-  unreadable: string[];
+  /** JSON files that do not hold an item. */
+  unreadable: { name: string; error: string }[];
 }
 
 const DRAFT_NAME = /^\.[\da-f-]{36}\.draft$/;
@@ -90,20 +91,28 @@ export async function sweepDrafts(folder: string): Promise<void> {
   }
 }
 
+function readItem(file: string): Checked<StoredFeedback> {
+  try {
+    const text = readFileSync(file, 'utf8');
+    return checkItem(storedFeedbackSchema, JSON.parse(text.trim()));
+  } catch (error) {
+    return { error: (error as Error).message };
+  }
+}
+
 export function readFeedback(folder: string): FolderContents {
   const items = new Map<string, StoredFeedback>();
-  const unreadable: string[] = [];
+  const unreadable: FolderContents['unreadable'] = [];
   const names = readdirSync(folder).filter((name) =>
     /^[^.].*\.json$/i.test(name),
   );
   for (const name of names.sort()) {
-    try {
-      const text = readFileSync(join(folder, name), 'utf8');
-      const item = storedFeedbackSchema.parse(JSON.parse(text.trim()));
+    const checked = readItem(join(folder, name));
+    if ('error' in checked) {
+      unreadable.push({ name, ...checked });
+    } else {
       // By id, since a folder that was downloaded twice holds "… (1).json".
-      items.set(item.id, item);
-    } catch {
-      unreadable.push(name);
+      items.set(checked.item.id, checked.item);
     }
   }
   return {

@@ -10,7 +10,7 @@ function cacheRuleFor(file: string): string {
     return 'no-store';
   }
   // A bundle with a version in its name never changes; any other file may.
-  return /^bundle-\d/.test(file)
+  return /^bundle-\d+\.\d+\.\d+/.test(file)
     ? 'public, max-age=31536000, immutable'
     : 'no-cache';
 }

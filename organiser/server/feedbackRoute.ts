@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { shapeErrorWords } from '../../src/domain/bundle/problems';
 import { feedbackPostSchema } from '../../src/domain/feedback';
 import { MINUTE } from '../../src/domain/time';
+import { checkItem } from '../feedback/check';
 import { storeFeedback } from '../feedback/folder';
 
 /**
@@ -18,16 +18,12 @@ export async function feedbackRoute(
   await server.register(rateLimit, RATE_LIMIT);
   server.removeContentTypeParser('text/plain');
   server.post('/feedback', async ({ body }, reply) => {
-    const post = feedbackPostSchema.safeParse(body, { error: shapeErrorWords });
-    if (!post.success) {
-      const problems = post.error.issues.map(
-        ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
-      );
-      return reply.code(400).send({ error: problems.join('; ') });
+    const checked = checkItem(feedbackPostSchema, body);
+    if ('error' in checked) {
+      return reply.code(400).send(checked);
     }
-    const outcome = await storeFeedback(folder, post.data);
-    return reply
-      .code(outcome === 'stored' ? 201 : 200)
-      .send({ id: post.data.id });
+    const { item } = checked;
+    const outcome = await storeFeedback(folder, item);
+    return reply.code(outcome === 'stored' ? 201 : 200).send({ id: item.id });
   });
 }
