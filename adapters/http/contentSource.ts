@@ -52,11 +52,12 @@ export function createContentSource(
     fetchVersion: (options) =>
       fetchJson('version.json', versionFileSchema, options),
     fetchBundle(file, options) {
-      // A CDN may answer for a bundle. But a second try means that the first
-      // copy was no use, perhaps caught mid-upload, and a cache may now hold it.
-      const path = askedBundles.has(file) ? uncached(file) : file;
+      // A CDN may answer for a bundle with a version in its name. But a second
+      // try means that the first copy was no use, and a cache may now hold it.
+      const cacheable =
+        /^bundle-\d+\.\d+\.\d+/.test(file) && !askedBundles.has(file);
       askedBundles.add(file);
-      return fetchText(path, options);
+      return fetchText(cacheable ? file : uncached(file), options);
     },
     fetchMapPackFile: (options) =>
       fetchJson('map-pack.json', mapPackFileSchema, options),

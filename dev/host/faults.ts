@@ -98,6 +98,8 @@ export function addFaults(
     }
   });
   server.addHook('onSend', (request, reply, _payload, done) => {
+    // A bundle in the browser's cache would get past every switch.
+    reply.header('Cache-Control', 'no-store');
     if (behaviourFor(request, switches()) === 'lostReply') {
       reply.raw.destroy();
     }
