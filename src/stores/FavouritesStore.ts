@@ -26,9 +26,7 @@ export class FavouritesStore {
   private readonly lists = {
     exhibitors: computed(
       () => sortByName(this.targets<Exhibitor>('exhibitor')),
-      {
-        equals: compareShallow,
-      },
+      { equals: compareShallow },
     ),
     activities: computed(
       () => this.targets<Activity>('activity').sort(compareActivities),
@@ -112,13 +110,18 @@ export class FavouritesStore {
 
   async setVisited(exhibitorId: string, visited: boolean): Promise<boolean> {
     const favourite = this.find('exhibitor', exhibitorId);
-    return favourite ? this.marks.put({ ...favourite, visited }) : false;
+    if (!favourite) {
+      return false;
+    }
+    const { eventKey, id } = favourite;
+    return this.marks.amend({ eventKey, id, visited });
   }
 
   dismissChanges(): Promise<boolean> {
-    return this.marks.put(
-      ...this.changed.map(({ favourite, target }) => ({
-        ...favourite,
+    return this.marks.amend(
+      ...this.changed.map(({ favourite: { eventKey, id }, target }) => ({
+        eventKey,
+        id,
         known: listingOf(target),
       })),
     );

@@ -3,7 +3,7 @@ import { markKey, type Mark } from '../domain/marks';
 import type { MarkTable } from '../storage/Storage';
 import type { GuideStore } from './GuideStore';
 import type { SavedThing, SaveStore } from './SaveStore';
-import { coalesced, observeStore } from './support';
+import { observeStore, oneAtATime } from './support';
 
 export type SaveState = 'saved' | 'saving' | 'failed';
 
@@ -15,10 +15,14 @@ interface Edit<T> extends Mark {
 
 type Fields<T> = Omit<T, 'eventKey'>;
 
-/** One table of the visitor's marks, mirrored in memory. Ids are the current event's. */
+/**
+ * One table of the visitor's marks, mirrored in memory. Ids are the current
+ * event's. Writes take turns, so that a slow one cannot undo a later one.
+ */
 export class MarkSet<T extends Mark> {
   private readonly saved = observable.map<string, T>([], { deep: false });
   private readonly edits = observable.map<string, Edit<T>>([], { deep: false });
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly table: MarkTable<T>,
@@ -61,15 +65,28 @@ export class MarkSet<T extends Mark> {
   /** Shows the marks only once they are stored. */
   put(...fields: Fields<T>[]): Promise<boolean> {
     const marks = fields.map(this.complete);
-    marks.forEach((mark) => this.edits.delete(markKey(mark)));
-    return this.saves.attempt(this.thing, this.table.put(...marks), () =>
-      marks.forEach((mark) => this.saved.set(markKey(mark), mark)),
+    return this.inTurn(() => this.replace(marks));
+  }
+
+  /** Changes some fields of whichever of these marks are still there. */
+  amend(...changes: (Mark & Partial<T>)[]): Promise<boolean> {
+    return this.inTurn(() =>
+      this.replace(
+        changes.flatMap((change) => {
+          const mark = this.latest(markKey(change));
+          return mark ? { ...mark, ...change } : [];
+        }),
+      ),
     );
   }
 
-  remove(mark: Mark): Promise<boolean> {
-    this.edits.delete(markKey(mark));
-    return this.write({ ...mark, mark: null, failed: false });
+  remove(mark: T): Promise<boolean> {
+    return this.inTurn(() =>
+      this.saves.attempt(this.thing, this.table.remove(mark), () => {
+        this.saved.delete(markKey(mark));
+        this.edits.delete(markKey(mark));
+      }),
+    );
   }
 
   /**
@@ -84,10 +101,24 @@ export class MarkSet<T extends Mark> {
   }
 
   /** Stores whatever typing is not stored yet. Resolves to whether it all was. */
-  readonly flush = coalesced(async () => {
-    const results = await Promise.all([...this.edits.values()].map(this.write));
-    return results.every(Boolean);
-  });
+  flush(): Promise<boolean> {
+    return this.inTurn(async () => {
+      const edits = [...this.edits.values()];
+      return (await Promise.all(edits.map(this.write))).every(Boolean);
+    });
+  }
+
+  private async replace(marks: T[]): Promise<boolean> {
+    return (
+      marks.length === 0 ||
+      this.saves.attempt(this.thing, this.table.put(...marks), () =>
+        marks.forEach((mark) => {
+          this.saved.set(markKey(mark), mark);
+          this.edits.delete(markKey(mark));
+        }),
+      )
+    );
+  }
 
   private async write(edit: Edit<T>): Promise<boolean> {
     const { mark } = edit;

@@ -36,12 +36,8 @@ export class NoticesStore {
   }
 
   async markAllRead(): Promise<void> {
-    const read = this.unread.map(({ id, publishedAt }) => ({
-      id,
-      publishedAt,
-    }));
-    if (read.length > 0) {
-      await this.marks.put(...read);
-    }
+    await this.marks.put(
+      ...this.unread.map(({ id, publishedAt }) => ({ id, publishedAt })),
+    );
   }
 }

@@ -28,16 +28,22 @@ export function runWhile(
   );
 }
 
+/** Makes a queue: each piece of work begins when the one before it has ended. */
+export function oneAtATime(): <T>(work: () => Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => (last = last.then(work, work));
+}
+
 /**
  * Wraps work that brings something up to date. Runs never overlap, and any
  * number of calls during a run share one more run after it.
  */
 export function coalesced<T>(work: () => Promise<T>): () => Promise<T> {
-  let running: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   let waiting: Promise<T> | null = null;
-  const run = (): Promise<T> => {
-    waiting = null;
-    return work();
-  };
-  return () => (running = waiting ??= running.then(run, run));
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null;
+      return work();
+    }));
 }
