@@ -1,9 +1,10 @@
-import type { Feedback, FeedbackDraft } from '../domain/feedback';
+import type { FeedbackDraft } from '../domain/feedback';
 import type { Favourite, Mark, Note, ReadNotice } from '../domain/marks';
 import type { Spot } from '../domain/places';
 import type { Database, SqlStatement } from '../services/persistence';
 import { GuideRepository } from './GuideRepository';
 import { migrate } from './migrations';
+import { OutboxTable } from './OutboxTable';
 import { Table } from './Table';
 
 export type MarkTable<T extends Mark> = Table<T, keyof Mark>;
@@ -13,7 +14,7 @@ export class Storage implements Database {
   private database: Database | null = null;
 
   readonly guide = new GuideRepository(this);
-  readonly outbox = new Table<Feedback, 'id'>(this, 'outbox', ['id']);
+  readonly outbox = new OutboxTable(this);
   readonly favourites = this.marks<Favourite>('favourites', 'visited', 'known');
   readonly notes = this.marks<Note>('notes');
   readonly spots = this.marks<Spot & Mark>('spots', 'isCar');

@@ -6,7 +6,7 @@ type Column<T> = keyof T & string;
 export class Table<T extends object, Key extends Column<T>> {
   /** `jsonColumns` hold the booleans and objects, which SQLite has no type for. */
   constructor(
-    private readonly database: Database,
+    protected readonly database: Database,
     private readonly name: string,
     private readonly keyColumns: Key[],
     private readonly jsonColumns: Column<T>[] = [],
@@ -29,10 +29,12 @@ export class Table<T extends object, Key extends Column<T>> {
   }
 
   /** Unlike `put`, never brings back a record that has been removed. */
-  update(key: Pick<T, Key>, changes: Partial<T>): Promise<void> {
-    const columns = Object.keys(changes).map((column) => `${column} = ?`);
+  update(record: T): Promise<void> {
+    const columns = Object.keys(record).map((column) => `${column} = ?`);
     const sql = `UPDATE ${this.name} SET ${columns.join(', ')}`;
-    return this.database.batch([this.where(key, sql, this.valuesOf(changes))]);
+    return this.database.batch([
+      this.where(record, sql, this.valuesOf(record)),
+    ]);
   }
 
   remove(key: Pick<T, Key>): Promise<void> {

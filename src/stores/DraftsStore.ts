@@ -48,6 +48,8 @@ export class DraftsStore {
   async submit(id: string, form: FeedbackForm): Promise<boolean> {
     const exhibitorId = form.topic === 'exhibitor' ? form.exhibitorId : null;
     const exhibitor = exhibitorId && this.guide.current?.exhibitor(exhibitorId);
+    // Typing that was stored after the move would bring the draft back.
+    await this.marks.flush();
     const queued = await this.outbox.add({
       ...form,
       id,

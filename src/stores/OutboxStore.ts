@@ -9,22 +9,32 @@ import {
 } from '../domain/outbox';
 import { compareText } from '../domain/text';
 import type { Services } from '../services';
+import { HostError } from '../services/host';
 import type { Unsubscribe } from '../services/system';
-import type { Table } from '../storage/Table';
+import type { OutboxTable } from '../storage/OutboxTable';
 import type { PhoneStore } from './PhoneStore';
 import type { SaveStore } from './SaveStore';
 import { coalesced, observeStore, runWhile } from './support';
 
 type NewFeedback = FeedbackForm & Pick<Feedback, 'id' | 'exhibitorName'>;
 
+function wasUnanswered(error: unknown): boolean {
+  return (
+    error instanceof HostError &&
+    (error.failure === 'unreachable' || error.failure === 'timeout')
+  );
+}
+
 /** Submitted feedback, sent one item at a time whenever the phone is online. */
 export class OutboxStore {
   private readonly byId = observable.map<string, Feedback>([], { deep: false });
   private timer: { stop: Unsubscribe } | null = null;
+  /** How often the phone has gone offline, or the app out of sight. */
+  private interruptions = 0;
 
   constructor(
     private readonly services: Services,
-    private readonly table: Table<Feedback, 'id'>,
+    private readonly table: OutboxTable,
     private readonly phone: PhoneStore,
     private readonly saves: SaveStore,
   ) {
@@ -60,7 +70,7 @@ export class OutboxStore {
       () => this.phone.canUseNetwork,
       () => {
         this.sendDue();
-        return () => this.timer?.stop();
+        return this.pause;
       },
     );
   }
@@ -72,7 +82,7 @@ export class OutboxStore {
     const item = { ...feedback, ...FRESHLY_QUEUED, createdAt, sentAt: null };
     return (
       this.has(id) ||
-      this.saves.attempt('feedback', this.table.put(item), () => {
+      this.saves.attempt('feedback', this.table.add(item), () => {
         this.byId.set(id, this.byId.get(id) ?? item);
         this.sendDue();
       })
@@ -111,6 +121,11 @@ export class OutboxStore {
     }
   });
 
+  private pause(): void {
+    this.timer?.stop();
+    this.interruptions += 1;
+  }
+
   private wakeAfter(waits: number[]): void {
     const { clock } = this.services;
     this.timer = waits.length
@@ -120,6 +135,7 @@ export class OutboxStore {
 
   private async send(item: Feedback): Promise<void> {
     const { feedback, clock, log } = this.services;
+    const { interruptions } = this;
     await this.mark(item.id, { status: 'sending' });
     // A delete that was already on its way to the database wins.
     if (!this.has(item.id)) {
@@ -131,11 +147,10 @@ export class OutboxStore {
       await this.mark(item.id, { status: 'sent', sentAt, nextAttemptAt: null });
     } catch (error) {
       log.warn('Could not send feedback', error);
+      const cutOff = this.interruptions > interruptions && wasUnanswered(error);
       await this.mark(
         item.id,
-        this.phone.online
-          ? afterFailedAttempt(item, clock.now())
-          : { status: 'queued' },
+        cutOff ? { status: 'queued' } : afterFailedAttempt(item, clock.now()),
       );
     }
   }
@@ -147,9 +162,10 @@ export class OutboxStore {
   private async mark(id: string, changes: Partial<Feedback>): Promise<void> {
     const item = this.byId.get(id);
     if (item) {
-      this.byId.set(id, { ...item, ...changes });
+      const marked = { ...item, ...changes };
+      this.byId.set(id, marked);
       await this.table
-        .update(item, changes)
+        .update(marked)
         .catch((error) =>
           this.services.log.warn('Could not mark feedback', error),
         );
