@@ -12,7 +12,7 @@ import type { GuideRepository, MapPack } from '../storage/GuideRepository';
 import type { GuideStore } from './GuideStore';
 import type { PhoneStore } from './PhoneStore';
 import type { SettingsStore } from './SettingsStore';
-import { observeStore, stopAll } from './support';
+import { coalesced, observeStore, stopAll } from './support';
 
 const FILE_PATIENCE = 45 * SECOND;
 const PROOF_PATIENCE = MINUTE;
@@ -52,13 +52,9 @@ export class MapPackStore {
 
   /** Replaces a pack that is gone or too small, while no map is on screen. */
   start(): Unsubscribe {
+    const replace = coalesced(async () => this.due && this.download());
     return stopAll(
-      reaction(
-        () =>
-          this.mapsOnScreen === 0 && this.phone.canUseNetwork && this.missing,
-        (missing) => missing && this.download(),
-        { fireImmediately: true },
-      ),
+      reaction(() => this.due, replace, { fireImmediately: true }),
       reaction(() => this.busy && this.mapsOnScreen > 0, this.applyConnection),
     );
   }
@@ -97,6 +93,11 @@ export class MapPackStore {
     return wanted && covered && encloses(padBounds(covered, 1), wanted)
       ? null
       : wanted;
+  }
+
+  private get due(): Bounds | null {
+    const free = this.mapsOnScreen === 0 && this.phone.canUseNetwork;
+    return free ? this.missing : null;
   }
 
   private async fetchPack(bounds: Bounds): Promise<void> {

@@ -51,58 +51,65 @@ export class StartupStore {
     if (this.phase === 'unreadable') {
       await this.open();
     } else if (this.phase === 'stalled') {
-      await this.download();
+      await this.download({ checkGuide: !this.stores.guide.current });
     }
   }
 
   /** Carries on in a new database file. The unreadable one is left as it is. */
   async startAfresh(): Promise<void> {
-    const { settings } = this.stores;
-    const databaseNumber = settings.values.databaseNumber + 1;
-    if (
-      this.phase === 'unreadable' &&
-      (await settings.update({ databaseNumber }))
-    ) {
-      await this.retry();
+    if (this.phase === 'unreadable') {
+      await this.open({ afresh: true });
     }
   }
 
-  private async open(): Promise<void> {
-    const { settings, guide, mapPack, update } = this.stores;
+  private async open({ afresh } = { afresh: false }): Promise<void> {
+    const { guide, mapPack, update } = this.stores;
     this.phase = 'opening';
-    await settings.load();
-    try {
-      const name = `headland-${settings.values.databaseNumber}.db`;
-      await this.stores.loadFrom(await this.services.openDatabase(name));
-    } catch (error) {
-      this.services.log.warn('Could not open the database', error);
+    if (!(await this.load(afresh))) {
       runInAction(() => (this.phase = 'unreadable'));
-      return;
-    }
-    if (guide.current && mapPack.held) {
+    } else if (guide.current && mapPack.held) {
       runInAction(() => (this.phase = 'ready'));
       await update.check('launch');
     } else {
-      await this.download();
+      await this.download({ checkGuide: true });
     }
   }
 
-  private async download(): Promise<void> {
+  /** The old file is given up only once a new one works: the disk may be full. */
+  private async load(afresh: boolean): Promise<boolean> {
+    const { settings } = this.stores;
+    await settings.load();
+    const databaseNumber = settings.values.databaseNumber + (afresh ? 1 : 0);
+    try {
+      const name = `headland-${databaseNumber}.db`;
+      await this.stores.loadFrom(await this.services.openDatabase(name));
+    } catch (error) {
+      this.services.log.warn('Could not open the database', error);
+      return false;
+    }
+    return !afresh || settings.update({ databaseNumber });
+  }
+
+  private async download({
+    checkGuide,
+  }: {
+    checkGuide: boolean;
+  }): Promise<void> {
     this.phase = 'downloading';
     this.failure = null;
-    const failure = (await this.fetchGuide()) ?? (await this.fetchMap());
+    const failure =
+      (checkGuide && (await this.fetchGuide())) || (await this.fetchMap());
     runInAction(() => {
       this.failure = failure;
       this.phase = failure ? 'stalled' : 'ready';
     });
   }
 
+  /** A guide from an earlier try will do, if the host has no better. */
   private async fetchGuide(): Promise<StartupFailure | null> {
     const { guide, update } = this.stores;
-    const outcome = guide.current
-      ? 'current'
-      : await update.check('firstLaunch');
-    return outcome === 'updated' || outcome === 'current' ? null : outcome;
+    const outcome = await update.check('firstLaunch');
+    return guide.current ? null : (outcome as UpdateFailure);
   }
 
   private async fetchMap(): Promise<StartupFailure | null> {

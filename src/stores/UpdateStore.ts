@@ -1,4 +1,4 @@
-import { action, reaction, runInAction } from 'mobx';
+import { action, reaction } from 'mobx';
 import { describeProblem } from '../domain/bundle/problems';
 import { readBundle } from '../domain/bundle/validate';
 import { isNewerVersion } from '../domain/bundle/version';
@@ -32,6 +32,7 @@ export class UpdateStore {
   /** A new object as each check ends. */
   report: UpdateReport | null = null;
   private running: Promise<UpdateOutcome> | null = null;
+  private trigger: UpdateTrigger = 'launch';
   private triedAt = -Infinity;
 
   constructor(
@@ -60,15 +61,18 @@ export class UpdateStore {
     );
   }
 
-  /** One update runs at a time: a second caller joins the first. */
-  async check(trigger: UpdateTrigger): Promise<UpdateOutcome> {
-    this.running ??= this.run();
-    const outcome = await this.running;
-    runInAction(() => {
-      this.running = null;
-      this.progress = null;
-      this.report = { outcome, trigger };
-    });
+  /** One update runs at a time: a second caller joins it, and shares its report. */
+  check(trigger: UpdateTrigger): Promise<UpdateOutcome> {
+    if (!this.running || trigger === 'visitor') {
+      this.trigger = trigger;
+    }
+    return (this.running ??= this.run().then(this.finish));
+  }
+
+  private finish(outcome: UpdateOutcome): UpdateOutcome {
+    this.running = null;
+    this.progress = null;
+    this.report = { outcome, trigger: this.trigger };
     return outcome;
   }
 
