@@ -12,6 +12,8 @@ import {
   facility,
   guideOf,
   mapOf,
+  planOf,
+  polygon,
   propertiesIn,
   spot,
 } from './fixtures';
@@ -32,6 +34,27 @@ test('100 exhibitors at one point are one marker with a count, which lists all 1
   expect(map.listed.map(({ id }) => id)).toEqual(
     exhibitors.map(({ id }) => id),
   );
+});
+
+test('a shared marker is named after the pavilion that it stands in', () => {
+  const corners = [
+    [-9, -9],
+    [90, -9],
+    [90, 9],
+    [9, 9],
+    [9, 90],
+    [-9, 90],
+  ];
+  const stalls = [CENTRE, CENTRE, at(50, 50), at(50, 50)];
+  const { map } = mapOf({
+    exhibitors: stalls.map((point, n) => exhibitor(`${n}`, point)),
+    sitePlan: planOf(polygon('building', 'Wool Pavilion', corners)),
+  });
+
+  map.tap(CENTRE, 18);
+  expect(map.highlight.name).toBe('Wool Pavilion');
+  map.tap(at(50, 50), 18);
+  expect(map.highlight.name).toBe('');
 });
 
 test('a tap takes the nearest pin within a thumb, and closes the card beyond it', () => {

@@ -31,7 +31,7 @@ export const ZOOMS = {
 
 const METRES_PER_POINT_AT_ZOOM_0 = 40_075_017 / 512;
 const FRAME_MARGIN = 18;
-const SMALLEST_FRAME = { width: 220, height: 220 };
+const SMALLEST_FRAME = { width: 320, height: 320 };
 
 /** How far a pin keeps from a sheet, so that its label shows too. */
 const CLEARANCE = 64;

@@ -133,6 +133,12 @@ export function formOf({ pins }: Marker): MarkerForm {
   return pins.length === 1 && pins[0].kind === 'exhibitor' ? 'dot' : 'icon';
 }
 
+/** The one place among several pins, when all the rest are activities at it. */
+export function hostAmong(pins: readonly Pin[]): Pin | undefined {
+  const places = pins.filter(({ kind }) => kind !== 'activity');
+  return places.length === 1 && places[0] === pins[0] ? pins[0] : undefined;
+}
+
 const KIND_WORDS: Record<PlaceKind, [one: string, many?: string]> = {
   exhibitor: ['exhibitor'],
   facility: ['facility', 'facilities'],

@@ -21,6 +21,8 @@ const LIKELY_FRAME = { width: 360, height: 560 };
 /** Where the Map tab looks. Requests may come before it has ever been opened. */
 export class MapCamera {
   frame: Frame = LIKELY_FRAME;
+  /** How much of the foot of the map is under a sheet. */
+  covered = 0;
   private aim: Aim | null = null;
   private serial = 0;
   private animated = false;
@@ -64,10 +66,11 @@ export class MapCamera {
     this.glideTo({ centre: point, zoom: Math.max(zoom, this.viewpoint.zoom) });
   }
 
-  /** Moves only if a sheet of this height would hide the point. */
-  keepClear(point: LatLng, sheetHeight: number): void {
+  /** Records a sheet's height, and moves only if it would hide `point`. */
+  cover(height: number, point?: LatLng): void {
     const { viewpoint, frame } = this;
-    const clear = viewpointClearOf(sheetHeight, point, viewpoint, frame);
+    const clear = point && viewpointClearOf(height, point, viewpoint, frame);
+    this.covered = height;
     if (clear) {
       this.glideTo(clear);
     }

@@ -100,7 +100,9 @@ export class MapStore {
     if (this.selected) {
       return this.content.highlightOf(this.selected);
     }
-    return this.listed.length > 0 ? highlightOf(this.listed) : null;
+    return this.listed.length > 0
+      ? highlightOf(this.listed, this.stores.guide.sitePlan)
+      : null;
   }
 
   get sources(): MapSources {
@@ -191,7 +193,12 @@ export class MapStore {
   }
 
   private get selectionSources(): Labelled<'selection'> {
-    return selectionSources(this.highlight);
+    const { highlight, listed } = this;
+    // A venue keeps the label that it has already.
+    const isVenue = listed.length > 0 && !hostAmong(listed);
+    return selectionSources(
+      highlight && isVenue ? { ...highlight, name: '' } : highlight,
+    );
   }
 
   /** A plain function, since it is asked about every pin. */

@@ -122,7 +122,7 @@ export function pinLabelLayers(look: MapLook): MapLayer[] {
     [0, -(pinSize / 2 + 1) / textSize(look)],
   ];
   const isVenue = is('kind', 'activity');
-  const isEarly = ['any', isVenue, is('form', 'picked')];
+
   return [
     labelLayer(look, {
       id: 'pins-dot-names',
@@ -156,10 +156,10 @@ export function pinLabelLayers(look: MapLook): MapLayer[] {
       paint: { 'text-color': mapPalettes[look.scheme].site.text },
     }),
     labelLayer(look, {
-      id: 'pins-early-names',
+      id: 'pins-venue-names',
       source,
       minzoom: ZOOMS.lanes,
-      filter: isEarly,
+      filter: ['all', is('form', 'icon'), isVenue],
       layout: under(look, PIN_SIZE),
     }),
   ];
@@ -172,6 +172,13 @@ export function pinIconLayers(look: MapLook): MapLayer[] {
     'symbol-sort-key': ['-', 0, ['get', 'rank']],
   };
   return [
+    labelLayer(look, {
+      id: 'pins-picked-names',
+      source: 'pinsLabels',
+      minzoom: ZOOMS.sites,
+      filter: is('form', 'picked'),
+      layout: under(look, PIN_SIZE),
+    }),
     iconLayer({
       id: 'pins-icons',
       source,

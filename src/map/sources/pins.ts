@@ -1,8 +1,11 @@
+import type { Feature } from 'geojson';
+import type { SitePlan } from '../../domain/bundle/sitePlan';
 import type { Fix, LatLng } from '../../domain/geo';
 import { foldText } from '../../domain/text';
+import { venueAt } from '../areas';
 import { ZOOMS, metresPerPoint } from '../camera';
 import type { MapSource } from '../mapView';
-import { formOf, type Marker, type Pin } from '../markers';
+import { formOf, hostAmong, type Marker, type Pin } from '../markers';
 import { PIN_LOOKS, PRECEDENCE, type PinSymbol } from '../pinLooks';
 import { labelText, pointAt, sourceOf } from './points';
 
@@ -58,6 +61,14 @@ export function pinSources(
   return sources;
 }
 
+/** With the site number, which the star leaves no room for above. */
+function standLabel(marker: Marker): Feature[] {
+  const [{ kind, name, siteNumber }] = marker.pins;
+  return kind === 'exhibitor' && formOf(marker) !== 'crowd'
+    ? [pointAt(marker, { name: `${labelText(name)}\n${siteNumber}` })]
+    : [];
+}
+
 /** A star takes the place of a dot, and sits on the shoulder of the rest. */
 export function starSources(
   starred: readonly Marker[],
@@ -67,11 +78,7 @@ export function starSources(
     !picked && formOf(marker) === 'dot';
   return {
     stars: sourceOf(starred.map((it) => pointAt(it, { alone: isAlone(it) }))),
-    starsLabels: sourceOf(
-      starred
-        .filter(isAlone)
-        .map((it) => pointAt(it, { name: labelText(it.pins[0].name) })),
-    ),
+    starsLabels: sourceOf(picked ? [] : starred.flatMap(standLabel)),
   };
 }
 
@@ -94,13 +101,14 @@ export function spotSources(markers: readonly Marker[]): Labelled<'spots'> {
 
 export type Highlight = LatLng & Pick<Pin, 'name' | 'symbol'>;
 
-/** A shared marker is highlighted under its own icon, without a name. */
-export function highlightOf(pins: Pin[]): Highlight {
-  const [{ lat, lng }] = pins;
+/** A shared marker goes by its host's name, or its venue's, or none. */
+export function highlightOf(pins: Pin[], plan: SitePlan | null): Highlight {
+  const [{ kind, lat, lng, name }] = pins;
   const marker = { lat, lng, pins };
   const symbol =
     formOf(marker) === 'crowd' ? 'exhibitor' : PRECEDENCE[rankOf(marker)];
-  return { lat, lng, name: '', symbol };
+  const venue = kind === 'activity' ? name : (venueAt(marker, plan) ?? '');
+  return hostAmong(pins) ?? { lat, lng, name: venue, symbol };
 }
 
 export function selectionSources(

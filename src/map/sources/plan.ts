@@ -1,8 +1,8 @@
-import type { Feature, Position } from 'geojson';
+import type { Feature } from 'geojson';
 import type { SitePlan, SitePlanFeature } from '../../domain/bundle/sitePlan';
 import { groupInto } from '../../domain/collections';
-import type { LatLng } from '../../domain/geo';
 import { foldText } from '../../domain/text';
+import { middleOf, polygonsOf } from '../areas';
 import type { MapSource } from '../mapView';
 import { labelText, pointAt, sourceOf } from './points';
 
@@ -16,37 +16,6 @@ const WHOLE_WORLD = [
   [-180, -85],
 ];
 
-interface LabelSpot extends LatLng {
-  /** Square degrees, roughly. Larger areas are named first. */
-  room: number;
-}
-
-/**
- * The middle of each stretch of a polygon that a line across its waist passes
- * through. Unlike a centroid, these are inside even an L-shaped car park.
- */
-function spotsInside(rings: Position[][]): LabelSpot[] {
-  const lats = (rings[0] ?? []).map((position) => position[1]);
-  const south = lats.reduce((a, b) => Math.min(a, b), 90);
-  const north = lats.reduce((a, b) => Math.max(a, b), -90);
-  const lat = (south + north) / 2;
-  const crossings: number[] = [];
-  rings.forEach((ring) =>
-    ring.forEach(([x1, y1], index) => {
-      const [x2, y2] = ring[(index + 1) % ring.length];
-      if (y1 > lat !== y2 > lat) {
-        crossings.push(x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1));
-      }
-    }),
-  );
-  crossings.sort((a, b) => a - b);
-  return crossings.flatMap((east, index) => {
-    const west = crossings[index - 1];
-    const room = (east - west) * (north - south);
-    return index % 2 ? { lat, lng: (west + east) / 2, room } : [];
-  });
-}
-
 /** A map library would repeat an area's name in every tile that it touches. */
 function labelsOf(
   { geometry, properties }: SitePlanFeature,
@@ -57,16 +26,13 @@ function labelsOf(
     kind: properties.kind,
     name: labelText(properties.name ?? ''),
   };
-  if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') {
+  const polygons = polygonsOf(geometry);
+  if (polygons.length === 0) {
     return [{ type: 'Feature', geometry, properties: { ...label, rank: 0 } }];
   }
-  const polygons =
-    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-  return polygons
-    .flatMap(spotsInside)
-    .sort((a, b) => b.room - a.room)
-    .slice(0, 1)
-    .map((spot) => pointAt(spot, { ...label, rank: -spot.room }));
+  const middle = middleOf(polygons);
+  // Larger areas are named first.
+  return middle ? [pointAt(middle, { ...label, rank: -middle.room })] : [];
 }
 
 /** A site is numbered by its exhibitor's pin, and a boundary needs no name. */

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { useMap } from '../../hooks/useStores';
 import { MapFrame } from '../shared/map/MapFrame';
@@ -9,8 +9,7 @@ import { FocusBar } from './components/FocusBar';
 import { LayerChips } from './components/LayerChips';
 import { LocationNotice } from './components/LocationNotice';
 import { MapButtons } from './components/MapButtons';
-import { PinCard } from './components/PinCard';
-import { PlaceList } from './components/PlaceList';
+import { SelectionSheet } from './components/SelectionSheet';
 import { Sheet } from './components/Sheet';
 import { useLocator } from './useLocator';
 
@@ -38,41 +37,19 @@ const WholeMap = observer(function WholeMap({
 
 export const MapScreen = observer(function MapScreen(): ReactNode {
   useLivePosition('ifAllowed');
-  const map = useMap();
+  const { camera, focus, highlight } = useMap();
   const locator = useLocator();
-  const [sheetHeight, setSheetHeight] = useState(0);
-  const { camera, focus, highlight, selected, listed } = map;
-
-  useEffect(() => {
-    if (highlight && sheetHeight > 0) {
-      camera.keepClear(highlight, sheetHeight);
-    }
-  }, [camera, highlight, sheetHeight]);
-
   return (
     <TabPage title="Map">
       {focus ? <FocusBar focus={focus} /> : <LayerChips />}
       <MapFrame fill onMeasure={camera.measure}>
         <WholeMap onTap={locator.cancel} />
-        <MapButtons covered={sheetHeight} onLocate={locator.start} />
-        {highlight ? (
-          <Sheet onHeight={setSheetHeight} onClose={map.deselect}>
-            {selected ? (
-              <PinCard place={selected} />
-            ) : (
-              <PlaceList pins={listed} />
-            )}
+        <MapButtons onLocate={locator.start} />
+        {highlight && <SelectionSheet highlight={highlight} />}
+        {!highlight && locator.waiting && (
+          <Sheet scroll onClose={locator.cancel}>
+            <LocationNotice />
           </Sheet>
-        ) : (
-          locator.waiting && (
-            <Sheet
-              key="location"
-              onHeight={setSheetHeight}
-              onClose={locator.cancel}
-            >
-              <LocationNotice />
-            </Sheet>
-          )
         )}
       </MapFrame>
     </TabPage>

@@ -8,8 +8,6 @@ import { TOUCH_TARGET, space, themedStyles } from '../../../theme';
 import { FACILITY_LOOKS } from '../../../theme/facilities';
 
 interface Props {
-  /** How much of the foot of the map is under a sheet. */
-  covered: number;
   onLocate(): void;
 }
 
@@ -21,7 +19,6 @@ function RoundButton(props: ComponentProps<typeof IconButton>): ReactNode {
 
 /** Down the right-hand edge. None is left half hidden behind a sheet. */
 export const MapButtons = observer(function MapButtons({
-  covered,
   onLocate,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -54,7 +51,8 @@ export const MapButtons = observer(function MapButtons({
       onPress: () => stack.navigate('Nearby', { type: 'firstAid' }),
     });
   }
-  const slots = Math.floor((map.camera.frame.height - covered) / PITCH);
+  const { covered, frame } = map.camera;
+  const slots = Math.floor((frame.height - covered) / PITCH);
   return (
     <>
       <View style={[styles.column, styles.top]}>

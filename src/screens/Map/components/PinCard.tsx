@@ -1,26 +1,31 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button, ButtonPair } from '../../../components/Button';
+import { Type } from '../../../components/Type';
 import type { Activity } from '../../../domain/bundle/schema';
-import { distanceLabel } from '../../../domain/distance';
-import { metresBetween } from '../../../domain/geo';
 import type { Place } from '../../../domain/places';
 import { whenLabel } from '../../../domain/schedule/timing';
-import { dotted } from '../../../domain/text';
 import { useActivityState } from '../../../hooks/useActivityState';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useStack } from '../../../hooks/useStack';
-import { useGuide, usePosition } from '../../../hooks/useStores';
+import { useGuide } from '../../../hooks/useStores';
 import { refOf } from '../../../map/markers';
 import { StateBadge } from '../../shared/StateBadge';
 import { SheetBody } from './SheetBody';
 
-const ActivityState = observer(function ActivityState({
+const ActivityTime = observer(function ActivityTime({
   activity,
 }: {
   activity: Activity;
 }): ReactNode {
-  return <StateBadge state={useActivityState(activity)} />;
+  const state = useActivityState(activity);
+  return (
+    <View>
+      <Type variant="label">{whenLabel(activity)}</Type>
+      <StateBadge state={state} />
+    </View>
+  );
 });
 
 export const PinCard = observer(function PinCard({
@@ -31,18 +36,11 @@ export const PinCard = observer(function PinCard({
   const stack = useStack();
   const openPlace = useOpenPlace();
   const guide = useGuide();
-  const { here } = usePosition();
   const activity =
     place.kind === 'activity' ? guide.activity(place.id) : undefined;
-  const distance = here
-    ? `${distanceLabel(metresBetween(here, place))} away`
-    : '';
   return (
-    <SheetBody
-      title={place.name}
-      detail={dotted(activity && whenLabel(activity), place.detail, distance)}
-    >
-      {activity && <ActivityState activity={activity} />}
+    <SheetBody title={place.name} detail={place.detail} at={place}>
+      {activity && <ActivityTime activity={activity} />}
       <ButtonPair>
         <Button
           icon="information-outline"

@@ -1,54 +1,56 @@
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { RowList } from '../../../components/RowList';
 import { stateOf } from '../../../domain/schedule/timing';
 import { useClock, useGuide } from '../../../hooks/useStores';
-import { tallyOf, type Pin } from '../../../map/markers';
-import { useTheme } from '../../../theme';
+import type { Pin } from '../../../map/markers';
+import { themedStyles, useTheme } from '../../../theme';
 import { PlaceRow } from './PlaceRow';
-import { SheetTitle } from './SheetBody';
+
+interface Props {
+  pins: Pin[];
+  /** Scrolls away with the rows when large text leaves no room for both. */
+  heading: ReactElement;
+  /** A half row shows that there is more to scroll to. */
+  rowsInView: number;
+}
 
 const ROW_HEIGHT = 68;
-
-/** The half row shows that there is more to scroll to. */
-const MOST_ROWS = 4.5;
 
 function keyOf({ kind, id, siteNumber }: Pin): string {
   return `${kind} ${id} ${siteNumber}`;
 }
 
-/** Everything at one marker. Activities that have ended go to the foot. */
+/** The places at one marker. Activities that have ended go to the foot. */
 export const PlaceList = observer(function PlaceList({
   pins,
-}: {
-  pins: Pin[];
-}): ReactNode {
+  heading,
+  rowsInView,
+}: Props): ReactNode {
+  const styles = useStyles();
   const guide = useGuide();
   const clock = useClock();
-  const { cramped } = useTheme();
+  const { cramped, totalScale } = useTheme();
   const hasEnded = ({ kind, id }: Pin): boolean => {
     const activity = kind === 'activity' && guide.activity(id);
     return Boolean(
       activity && stateOf(activity, guide.calendar, clock.now) === 'ended',
     );
   };
-  const rows = [
-    ...pins.filter((pin) => !hasEnded(pin)),
-    ...pins.filter(hasEnded),
-  ];
-  const height =
-    ROW_HEIGHT * (cramped ? 2 * MOST_ROWS : Math.min(rows.length, MOST_ROWS));
-  const title = <SheetTitle title={`${tallyOf(pins)} here`} />;
+  const rows = cramped ? pins.length + 2 : Math.min(pins.length, rowsInView);
   return (
     <>
-      {!cramped && title}
-      <View style={[styles.list, { height }]}>
+      {!cramped && heading}
+      <View style={[styles.list, { height: rows * ROW_HEIGHT * totalScale }]}>
         <RowList
           key={keyOf(pins[0])}
+          data={[
+            ...pins.filter((pin) => !hasEnded(pin)),
+            ...pins.filter(hasEnded),
+          ]}
+          ListHeaderComponent={cramped ? heading : null}
           keyExtractor={keyOf}
-          data={rows}
-          ListHeaderComponent={cramped ? title : null}
           getItemType={({ kind }) => kind}
           renderItem={({ item }) => <PlaceRow pin={item} />}
         />
@@ -57,6 +59,10 @@ export const PlaceList = observer(function PlaceList({
   );
 });
 
-const styles = StyleSheet.create({
-  list: { flexShrink: 1 },
-});
+const useStyles = themedStyles(({ colours, cramped }) => ({
+  list: {
+    flexShrink: 1,
+    borderTopWidth: cramped ? 0 : 1,
+    borderColor: colours.hairline,
+  },
+}));

@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/IconButton';
+import type { LatLng } from '../../../domain/geo';
+import { useMap } from '../../../hooks/useStores';
 import {
   TOUCH_TARGET,
   radius,
@@ -12,8 +14,10 @@ import {
 import { glide } from '../../../theme/motion';
 
 interface Props {
-  /** Told 0 when the sheet goes. It must keep its identity. */
-  onHeight(height: number): void;
+  /** The point that it is about, which the map keeps in view above it. */
+  below?: LatLng;
+  /** Otherwise the children bring their own list. */
+  scroll?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -23,9 +27,11 @@ const RISE_MS = 220;
 const PULL_TO_CLOSE = 48;
 
 /** Rises from the foot of the map, and can be pulled down again by its top. */
-export function Sheet({ onHeight, onClose, children }: Props): ReactNode {
+export function Sheet({ below, scroll, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const duration = useTheme().reducedMotion ? 0 : RISE_MS;
+  const { camera } = useMap();
+  const [height, setHeight] = useState(0);
   const [drop] = useState(() => new Animated.Value(RISE));
   const pull = usePanGesture({
     onUpdate: ({ translationY }) => drop.setValue(Math.max(0, translationY)),
@@ -33,17 +39,26 @@ export function Sheet({ onHeight, onClose, children }: Props): ReactNode {
       translationY > PULL_TO_CLOSE ? onClose() : glide(drop, 0, duration),
   });
 
+  useEffect(() => glide(drop, 0, duration), [drop, duration]);
   useEffect(() => {
-    glide(drop, 0, duration);
-    return () => onHeight(0);
-  }, [drop, duration, onHeight]);
+    if (height > 0) {
+      camera.cover(height, below);
+    }
+    return () => camera.cover(0);
+  }, [below, camera, height]);
 
   return (
     <Animated.View
       style={[styles.sheet, { transform: [{ translateY: drop }] }]}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {children}
+      {scroll ? (
+        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
       <GestureDetector gesture={pull}>
         <View collapsable={false} style={styles.grip}>
           <View style={styles.handle} />
@@ -62,9 +77,12 @@ export function Sheet({ onHeight, onClose, children }: Props): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   sheet: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
+    // Its sides and foot tuck under the map's own outline.
+    left: -1,
+    right: -1,
+    bottom: -1,
+    borderWidth: 1,
+    borderColor: colours.straw,
     maxHeight: '80%',
     paddingTop: space.lg,
     borderTopLeftRadius: radius.sheet,

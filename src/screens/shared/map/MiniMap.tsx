@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Room for the target's name, which is wider than its pin. */
-const NAME_ROOM = 96;
+const NAME_ROOM = 128;
 
 /** Whether this screen is in view and has already been painted once. */
 function useIsShowing(): boolean {
