@@ -13,6 +13,8 @@ import { observeStore, runWhile, stopAll } from './support';
 
 /** Milliseconds between headings. The arrow glides from each to the next. */
 const READING_INTERVAL = 60;
+/** Milliseconds to wait for the system's heading, rather than flash a hint. */
+const SYSTEM_HEADING_WAIT = 1000;
 /** Degrees. Less than this cannot be seen, and is not worth a redraw. */
 const SMALLEST_TURN = 0.25;
 /** The Earth's field changes by about a quarter of a degree over this far. */
@@ -65,22 +67,34 @@ export class HeadingStore {
   }
 
   private watch(): Unsubscribe {
+    const { sensors } = this.services;
     let system: SystemHeading | null = null;
     let locality: Locality | null = null;
+    let startedAt: number | null = null;
     let readAt = -Infinity;
     // This runs 150 times a second, so it stays out of MobX between readings.
     const onSample = (sample: MotionSample): void => {
       locality ??= this.localityOfFix();
       locality?.estimator.add(sample);
+      startedAt ??= sample.time;
       const isDue = Math.abs(sample.time - readAt) >= READING_INTERVAL;
-      if (locality && isDue && sample.sensor === 'magnetometer') {
+      const awaitsSystem =
+        sensors.fieldIsRaw &&
+        !system &&
+        Math.abs(sample.time - startedAt) < SYSTEM_HEADING_WAIT;
+      if (
+        locality &&
+        isDue &&
+        !awaitsSystem &&
+        sample.sensor === 'magnetometer'
+      ) {
         readAt = sample.time;
         this.publish(locality, system);
         locality = this.localityOfFix();
       }
     };
     return stopAll(
-      this.services.sensors.watch({
+      sensors.watch({
         onSample,
         onSystemHeading: (heading) => (system = heading),
         onAbsent: action((sensor) => {

@@ -5,7 +5,7 @@ import { glimpseOf, inPhoneAxes } from './glimpse';
 import { GyroFrame } from './GyroFrame';
 import { NorthFinder } from './NorthFinder';
 import type { MotionSample } from './samples';
-import { blend, ZERO } from './vector';
+import { blend, dot, ZERO } from './vector';
 
 /** Seconds unwatched, after which the phone's own field may have changed. */
 const OFFSET_LIFE = 10;
@@ -31,6 +31,10 @@ export class GyroCompass {
   }
 
   add(sample: MotionSample): void {
+    // Some cheap phones list a gyroscope that only ever reads zero.
+    if (!this.lastRate && dot(sample, sample) === 0) {
+      return;
+    }
     const silence = Math.abs(secondsBetween(this.lastRate, sample));
     if (silence > LONGEST_GAP) {
       this.loseTrack(silence);
@@ -47,7 +51,7 @@ export class GyroCompass {
   /** Null until all three sensors have spoken, and while the gyro is silent. */
   estimate(): Estimate | null {
     const { frame, lastRate } = this;
-    const { fit, expected } = this.finder;
+    const { fit, expected, isDisputed } = this.finder;
     if (!frame || !fit || !lastRate) {
       return null;
     }
@@ -55,7 +59,7 @@ export class GyroCompass {
     const north = { x: Math.cos(angle), y: Math.sin(angle), z: 0 };
     return {
       magnetic: facing(inPhoneAxes(frame, north), frame.up),
-      accuracy: (2 * fit.error) / RADIANS_PER_DEGREE,
+      accuracy: isDisputed ? Infinity : (2 * fit.error) / RADIANS_PER_DEGREE,
       nearSteel: expected.offset !== null || fit.trust < DISTURBED_TRUST,
     };
   }

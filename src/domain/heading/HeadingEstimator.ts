@@ -17,6 +17,8 @@ export interface HeadingReading {
 /** Degrees of possible error at which doubt begins, and at which it ends. */
 const DOUBT_ABOVE = 30;
 const TRUST_BELOW = 25;
+/** Milliseconds for which a hint outlasts its cause, so that it never flickers. */
+const HINT_LINGER = 1000;
 
 /** A sensor that is starting up may report nothing but zeros. */
 function isUsable(sample: MotionSample): boolean {
@@ -33,6 +35,9 @@ export class HeadingEstimator {
   private readonly gyroCompass: GyroCompass;
   private readonly plainCompass: PlainCompass;
   private inDoubt = false;
+  private time = 0;
+  private hint: CalibrationHint | null = null;
+  private hintedAt = 0;
 
   constructor(earth: EarthField, fieldIsRaw: boolean) {
     const parts = partsOf(earth);
@@ -46,6 +51,7 @@ export class HeadingEstimator {
 
   add(sample: MotionSample): void {
     if (isUsable(sample)) {
+      this.time = sample.time;
       this.gyroCompass.add(sample);
       this.plainCompass.add(sample);
     }
@@ -56,6 +62,26 @@ export class HeadingEstimator {
    * there is one, stands in while ours is in doubt.
    */
   read(system: SystemHeading | null = null): HeadingReading | null {
+    const reading = this.bestReading(system);
+    return (
+      reading && {
+        magnetic: reading.magnetic,
+        hint: this.steadied(reading.hint),
+      }
+    );
+  }
+
+  private steadied(hint: CalibrationHint | null): CalibrationHint | null {
+    const lingers =
+      this.hint !== null && Math.abs(this.time - this.hintedAt) < HINT_LINGER;
+    if (hint === this.hint || !lingers) {
+      this.hint = hint;
+      this.hintedAt = this.time;
+    }
+    return this.hint;
+  }
+
+  private bestReading(system: SystemHeading | null): HeadingReading | null {
     const own = this.gyroCompass.estimate() ?? this.plainEstimate();
     if (own) {
       this.inDoubt = own.accuracy > (this.inDoubt ? TRUST_BELOW : DOUBT_ABOVE);

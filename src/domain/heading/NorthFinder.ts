@@ -1,6 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../geo';
 import {
   FIELD_NOISE,
+  northAt,
   refine,
   type Expected,
   type FieldFit,
@@ -8,7 +9,7 @@ import {
 } from './fieldFit';
 import { firstGuess } from './firstGuess';
 import { blendGlimpses, withoutOffset, type Glimpse } from './glimpse';
-import { lengthOf, minus } from './vector';
+import { lengthOf, minus, type Vector } from './vector';
 
 /** About one step, so that a glimpse averages the sway of walking. */
 const GLIMPSE_SECONDS = 0.5;
@@ -21,6 +22,9 @@ const WINNING_MARGIN = 2;
 const CALIBRATED_ERROR = 5 * RADIANS_PER_DEGREE;
 /** A fit that is less certain than this is not worth defending. */
 const LOST_ERROR = 25 * RADIANS_PER_DEGREE;
+/** Radians by which a field must differ from the fit to dispute it. */
+const DISPUTE_ANGLE = 30 * RADIANS_PER_DEGREE;
+const DISPUTE_GLIMPSES = 2 / GLIMPSE_SECONDS;
 
 /**
  * Finds north in the gyro frame, and the phone's own field, by fitting the last
@@ -37,9 +41,18 @@ export class NorthFinder {
   private dueAt = -Infinity;
   private rival: FieldModel | null = null;
   private rounds = 0;
+  private disputes = 0;
 
   constructor(expected: Expected) {
     this.expected = expected;
+  }
+
+  /**
+   * A field just like the Earth's keeps pointing elsewhere. Either steel is
+   * mimicking it or the gyroscope missed a turn, and only time will tell which.
+   */
+  get isDisputed(): boolean {
+    return this.disputes >= DISPUTE_GLIMPSES;
   }
 
   add(reading: Glimpse): void {
@@ -66,6 +79,7 @@ export class NorthFinder {
     }
     const start = fit ?? firstGuess(glimpses, expected);
     this.fit = refine(start, glimpses, expected);
+    this.disputes = this.isDispute(glimpse, this.fit) ? this.disputes + 1 : 0;
     if (this.fit.error < CALIBRATED_ERROR) {
       this.expected = { ...expected, offset: this.fit.offset };
     }
@@ -76,16 +90,26 @@ export class NorthFinder {
    * or it would soon outvote the clear ground before it.
    */
   private isSameSteel(glimpse: Glimpse, fit: FieldFit): boolean {
-    const { glimpses, expected } = this;
+    const { glimpses } = this;
     const now = withoutOffset(glimpse, fit.offset);
     const before = withoutOffset(glimpses[glimpses.length - 1], fit.offset);
-    const stray = Math.hypot(
-      Math.hypot(now.x, now.y) - expected.horizontal,
-      now.z - fit.vertical,
-    );
     return (
-      stray > 3 * FIELD_NOISE && lengthOf(minus(now, before)) < FIELD_NOISE
+      !this.isEarthLike(now, fit) && lengthOf(minus(now, before)) < FIELD_NOISE
     );
+  }
+
+  private isDispute(glimpse: Glimpse, fit: FieldFit): boolean {
+    const field = withoutOffset(glimpse, fit.offset);
+    const angle = Math.atan2(field.y, field.x) - northAt(fit, glimpse.time);
+    return (
+      this.isEarthLike(field, fit) && Math.cos(angle) < Math.cos(DISPUTE_ANGLE)
+    );
+  }
+
+  /** In strength and dip, whichever way it points. */
+  private isEarthLike({ x, y, z }: Vector, fit: FieldFit): boolean {
+    const level = Math.hypot(x, y) - this.expected.horizontal;
+    return Math.hypot(level, z - fit.vertical) < 3 * FIELD_NOISE;
   }
 
   /**

@@ -14,7 +14,7 @@ export const STAGE_WORDS: Record<Stage, string | null> = {
 /** "About 2 min walk · GPS within 5 m". */
 export function smallPrintOf({ leg, stage }: Journey): string {
   if (!leg) {
-    return 'GPS works without reception, and is quickest under open sky.';
+    return 'GPS needs open sky, but no reception.';
   }
   const accuracy = accuracyLabel(leg.accuracy);
   return stage === 'arrived' || leg.metres > AWAY_FROM_SITE_METRES

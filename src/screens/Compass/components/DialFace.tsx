@@ -1,7 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import { StyleSheet, Text } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { RADIANS_PER_DEGREE } from '../../../domain/geo';
 import { fonts, useTheme } from '../../../theme';
+import { Upright } from '../../shared/heading/Pointing';
 
 interface Props {
   size: number;
@@ -23,6 +25,14 @@ function ticks(every: number, length: number): string {
 
 const SMALL_TICKS = ticks(15, 6);
 const LARGE_TICKS = ticks(45, 11);
+/** Each with the way from the centre to it: rightwards, then downwards. */
+const LETTERS = [
+  ['N', 0, -1],
+  ['E', 1, 0],
+  ['S', 0, 1],
+  ['W', -1, 0],
+] as const;
+const LETTER_BOX = 40;
 
 /** The ring, ticks and letters, with north at the top. */
 export const DialFace = memo(function DialFace({
@@ -31,25 +41,43 @@ export const DialFace = memo(function DialFace({
 }: Props): ReactNode {
   const { colours } = useTheme();
   const ring = arrived ? colours.good : colours.gumDeep;
+  const inset = (way: number): number =>
+    size * (0.5 + 0.385 * way) - LETTER_BOX / 2;
   return (
-    <Svg width={size} height={size} viewBox="-100 -100 200 200">
-      <Circle r={RADIUS} fill={arrived ? colours.goodWash : colours.paper} />
-      <Path d={SMALL_TICKS} stroke={colours.straw} strokeWidth={1} />
-      <Path d={LARGE_TICKS} stroke={ring} strokeWidth={2} />
-      <Circle r={RADIUS} fill="none" stroke={ring} strokeWidth={2.2} />
-      {['N', 'E', 'S', 'W'].map((letter, quarter) => (
-        <Text
-          key={letter}
-          y={-71}
-          transform={`rotate(${90 * quarter})`}
-          textAnchor="middle"
-          fontFamily={fonts.slab}
-          fontSize={15}
-          fill={letter === 'N' ? colours.danger : colours.inkMuted}
-        >
-          {letter}
-        </Text>
-      ))}
-    </Svg>
+    <>
+      <Svg width={size} height={size} viewBox="-100 -100 200 200">
+        <Circle r={RADIUS} fill={arrived ? colours.goodWash : colours.paper} />
+        <Path d={SMALL_TICKS} stroke={colours.straw} strokeWidth={1} />
+        <Path d={LARGE_TICKS} stroke={ring} strokeWidth={2} />
+        <Circle r={RADIUS} fill="none" stroke={ring} strokeWidth={2.2} />
+      </Svg>
+      {LETTERS.map(([letter, right, down]) => {
+        const color = letter === 'N' ? colours.danger : colours.inkMuted;
+        return (
+          <Upright
+            key={letter}
+            style={[styles.box, { left: inset(right), top: inset(down) }]}
+          >
+            <Text
+              allowFontScaling={false}
+              style={[styles.letter, { color, fontSize: 0.075 * size }]}
+            >
+              {letter}
+            </Text>
+          </Upright>
+        );
+      })}
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  box: {
+    position: 'absolute',
+    width: LETTER_BOX,
+    height: LETTER_BOX,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  letter: { fontFamily: fonts.slab },
 });

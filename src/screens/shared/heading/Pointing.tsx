@@ -1,5 +1,12 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   useAnimatedValue,
@@ -23,9 +30,7 @@ interface Props {
 const GLIDE_MILLISECONDS = 120;
 
 /** Follows an angle the short way round, however many turns that adds up to. */
-function useRotation(
-  angle: number | null,
-): Animated.AnimatedInterpolation<string> {
+function useRotation(angle: number | null): Animated.Value {
   const { reducedMotion } = useTheme();
   const value = useAnimatedValue(angle ?? 0);
   const target = useRef(angle ?? 0);
@@ -37,12 +42,21 @@ function useRotation(
       glide(value, target.current, reducedMotion ? 0 : duration);
     }
   }, [angle, reducedMotion, value]);
-  return useMemo(
-    () =>
-      value.interpolate({ inputRange: [0, 1], outputRange: ['0deg', '1deg'] }),
-    [value],
-  );
+  return value;
 }
+
+function useTurnedStyle(
+  degrees: Animated.Value,
+  sign: 1 | -1,
+): Animated.WithAnimatedValue<ViewStyle> {
+  return useMemo(() => {
+    const outputRange = ['0deg', `${sign}deg`];
+    const rotate = degrees.interpolate({ inputRange: [0, 1], outputRange });
+    return { transform: [{ rotate }] };
+  }, [degrees, sign]);
+}
+
+const RotationContext = createContext(new Animated.Value(0));
 
 /**
  * Keeps the top of its children pointing along a bearing as the phone turns.
@@ -56,7 +70,8 @@ export const Pointing = observer(function Pointing({
 }: Props): ReactNode {
   const { degrees } = useHeading();
   const angle = degrees === null ? null : wrap360(bearing - degrees);
-  const rotate = useRotation(angle);
+  const rotation = useRotation(angle);
+  const turned = useTurnedStyle(rotation, 1);
   const spoken =
     name && angle !== null
       ? ({
@@ -66,8 +81,17 @@ export const Pointing = observer(function Pointing({
         } as const)
       : { 'aria-hidden': true };
   return (
-    <Animated.View {...spoken} style={[style, { transform: [{ rotate }] }]}>
-      {children}
+    <Animated.View {...spoken} style={[style, turned]}>
+      <RotationContext value={rotation}>{children}</RotationContext>
     </Animated.View>
   );
 });
+
+/** Rides round with the `Pointing` that holds it, but stays the right way up. */
+export function Upright({
+  style,
+  children,
+}: Pick<Props, 'style' | 'children'>): ReactNode {
+  const turnedBack = useTurnedStyle(useContext(RotationContext), -1);
+  return <Animated.View style={[style, turnedBack]}>{children}</Animated.View>;
+}
