@@ -6,6 +6,7 @@ import { ZOOMS } from '../map/camera';
 import type { MapSources } from '../map/description';
 import {
   gatherMarkers,
+  hostAmong,
   pinnedAs,
   refOf,
   sharesSpot,

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { useMap } from '../../hooks/useStores';
+import { useTheme } from '../../theme';
 import { MapFrame } from '../shared/map/MapFrame';
 import { SiteMap } from '../shared/map/SiteMap';
 import { TabPage } from '../shared/pages';
@@ -39,9 +40,11 @@ export const MapScreen = observer(function MapScreen(): ReactNode {
   useLivePosition('ifAllowed');
   const { camera, focus, highlight } = useMap();
   const locator = useLocator();
+  const sheetNeedsRoom =
+    useTheme().cramped && (highlight !== null || locator.waiting);
   return (
     <TabPage title="Map">
-      {focus ? <FocusBar focus={focus} /> : <LayerChips />}
+      {!sheetNeedsRoom && (focus ? <FocusBar focus={focus} /> : <LayerChips />)}
       <MapFrame fill onMeasure={camera.measure}>
         <WholeMap onTap={locator.cancel} />
         <MapButtons onLocate={locator.start} />

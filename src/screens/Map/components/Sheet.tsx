@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -27,7 +28,12 @@ const RISE_MS = 220;
 const PULL_TO_CLOSE = 48;
 
 /** Rises from the foot of the map, and can be pulled down again by its top. */
-export function Sheet({ below, scroll, onClose, children }: Props): ReactNode {
+export const Sheet = observer(function Sheet({
+  below,
+  scroll,
+  onClose,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const duration = useTheme().reducedMotion ? 0 : RISE_MS;
   const { camera } = useMap();
@@ -45,7 +51,7 @@ export function Sheet({ below, scroll, onClose, children }: Props): ReactNode {
       camera.cover(height, below);
     }
     return () => camera.cover(0);
-  }, [below, camera, height]);
+  }, [below, camera, camera.frame.height, height]);
 
   return (
     <Animated.View
@@ -72,7 +78,7 @@ export function Sheet({ below, scroll, onClose, children }: Props): ReactNode {
       />
     </Animated.View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   sheet: {
@@ -105,5 +111,11 @@ const useStyles = themedStyles(({ colours }) => ({
     borderRadius: 2,
     backgroundColor: colours.straw,
   },
-  close: { position: 'absolute', top: space.sm, right: 0 },
+  close: {
+    position: 'absolute',
+    top: space.sm,
+    right: 0,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colours.paper,
+  },
 }));
