@@ -176,6 +176,13 @@ describe('a draft', () => {
     expect(app.requestsFor('feedback')).toBe(1);
   });
 
+  test('is not offered again while it is being submitted', async () => {
+    const app = await launchStores();
+    const { id, submit } = write(app);
+    submit();
+    expect(app.root.drafts.open(null).id).not.toBe(id);
+  });
+
   test('stays when it cannot be submitted', async () => {
     const app = await launchStores();
     await app.set({ diskFull: true });

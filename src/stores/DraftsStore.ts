@@ -13,6 +13,9 @@ export type OpenDraft = Pick<FeedbackDraft, 'id' | 'fields'>;
 
 /** Half-written feedback, kept until it is submitted or cleared. */
 export class DraftsStore {
+  /** By the draft's id. Rewording one of these would come too late. */
+  private readonly submitting = new Map<string, Promise<boolean>>();
+
   constructor(
     private readonly services: Services,
     private readonly marks: MarkSet<FeedbackDraft>,
@@ -28,6 +31,7 @@ export class DraftsStore {
       .filter(
         ({ id, fields }) =>
           !this.outbox.has(id) &&
+          !this.submitting.has(id) &&
           (!exhibitorId ||
             (fields.topic === 'exhibitor' &&
               fields.exhibitorId === exhibitorId)),
@@ -45,7 +49,15 @@ export class DraftsStore {
   }
 
   /** Moves a draft into the outbox. If that fails, the draft stays. */
-  async submit(id: string, form: FeedbackForm): Promise<boolean> {
+  submit(id: string, form: FeedbackForm): Promise<boolean> {
+    const submission =
+      this.submitting.get(id) ??
+      this.moveToOutbox(id, form).finally(() => this.submitting.delete(id));
+    this.submitting.set(id, submission);
+    return submission;
+  }
+
+  private async moveToOutbox(id: string, form: FeedbackForm): Promise<boolean> {
     const exhibitorId = form.topic === 'exhibitor' ? form.exhibitorId : null;
     const exhibitor = exhibitorId && this.guide.current?.exhibitor(exhibitorId);
     // Typing that was stored after the move would bring the draft back.

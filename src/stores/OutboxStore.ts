@@ -83,7 +83,7 @@ export class OutboxStore {
     return (
       this.has(id) ||
       this.saves.attempt('feedback', this.table.add(item), () => {
-        this.byId.set(id, this.byId.get(id) ?? item);
+        this.byId.set(id, item);
         this.sendDue();
       })
     );
