@@ -36,6 +36,28 @@ describe('ranking', () => {
     expect(find('wool')).toEqual(wool);
   });
 
+  test('puts a whole name with a typo before words that turn up apart', () => {
+    const others = Array.from({ length: 12 }, (_, at) => ({
+      name: `Agnew Machinery ${at}`,
+      keywords: ['Tillers'],
+    }));
+    const together = { name: 'Zed', keywords: ['Tiller machinery'] };
+    const found = finder({
+      exhibitors: [...others, together, 'Triller Machinery'],
+    })('tiller machinery');
+    expect(found.slice(0, 3)).toEqual([
+      'Zed',
+      'Triller Machinery',
+      'Agnew Machinery 0',
+    ]);
+  });
+
+  test('initials match only initials', () => {
+    const other = { name: 'Zed', keywords: ['Twine', 'Hay balers'] };
+    const find = finder({ exhibitors: ['T & H Balers', other] });
+    expect(find('h t balers')).toEqual(['T & H Balers']);
+  });
+
   test('two letters find nothing by chance', () => {
     const find = finder({
       exhibitors: [
@@ -187,7 +209,7 @@ describe('facilities', () => {
         { name: 'North block', type: 'toilet' },
         { name: 'South block', type: 'toilet', accessible: true },
         { name: 'Bean There', type: 'drinks' },
-        { name: 'Red tent', type: 'firstAid' },
+        { name: 'Red tent', type: 'firstAid', note: 'Look for the flag.' },
       ],
     },
     'facility',
@@ -195,7 +217,8 @@ describe('facilities', () => {
 
   test.each([
     ['wa', ['Refill station']],
-    ['loo', ['North block', 'South block']],
+    ['loo', ['North block', 'South block', 'Red tent']],
+    ['where is the nearest toilet?', ['North block', 'South block']],
     ['loos', ['North block', 'South block']],
     ['dunny', ['North block', 'South block']],
     ['wc', ['North block', 'South block']],

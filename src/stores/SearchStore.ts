@@ -57,7 +57,11 @@ export class SearchStore {
     return found ?? this.guide.current?.content.exhibitors ?? [];
   }
 
+  /** Keeps a search among the recent ones, if it finds anything. */
   remember(text: string): void {
+    if (!this.find(text)?.kinds.length) {
+      return;
+    }
     const latest = text.trim();
     const others = this.recent.filter(
       (earlier) => foldText(earlier) !== foldText(latest),

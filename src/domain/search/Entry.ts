@@ -1,4 +1,4 @@
-import type { Field, Listing } from './fields';
+import { meansType, type Field, type Listing } from './fields';
 import type { Term } from './query';
 import { RANK } from './ranks';
 import { sitesCoveredBy } from './siteNumbers';
@@ -77,8 +77,8 @@ export class Entry {
     return words;
   }
 
-  private fieldWith(needle: string): number {
-    const at = this.text.indexOf(needle);
+  private fieldWith(needle: string, from: number): number {
+    const at = this.text.indexOf(needle, from);
     if (at < 0) {
       return Infinity;
     }
@@ -90,10 +90,14 @@ export class Entry {
   }
 
   /** The place of the best field that has the term; Infinity if none has. */
-  bestFieldFor({ typed, alternatives }: Term): number {
-    let best = this.fieldWith(` ${typed}`);
+  bestFieldFor(
+    { typed, isInitial, alternatives }: Term,
+    firstField = 0,
+  ): number {
+    const from = firstField === 0 ? 0 : this.fieldEnds[firstField - 1];
+    let best = this.fieldWith(isInitial ? ` ${typed} ` : ` ${typed}`, from);
     for (let at = 0; at < alternatives.length && best > 0; at += 1) {
-      best = Math.min(best, this.fieldWith(` ${alternatives[at]} `));
+      best = Math.min(best, this.fieldWith(` ${alternatives[at]} `, from));
     }
     return best;
   }
@@ -119,11 +123,31 @@ export class Entry {
         ? RANK.wholeInAnotherOrder
         : RANK.wordStartsInAnyOrder;
     }
+    return this.rankOtherField(weakest, terms);
+  }
+
+  private rankOtherField(place: number, terms: readonly Term[]): number {
+    const { name } = this.fields[place];
+    const { kind, record } = this.listing;
     const longest = terms[0].typed;
     const tooVague =
       (name === 'description' || name === 'everyday') &&
       longest.length < PROSE_PREFIX_LENGTH &&
       (terms.length > 1 || !this.text.includes(` ${longest} `));
-    return tooVague ? RANK.none : RANK.otherField + weakest;
+    if (tooVague) {
+      return RANK.none;
+    }
+    if (
+      terms.length > 1 &&
+      terms.some((term) => this.bestFieldFor(term, place) !== place)
+    ) {
+      return RANK.scattered + place;
+    }
+    // "loo" means the toilets more than a note that says "look for the flag".
+    const inPassing =
+      kind === 'facility' &&
+      name === 'description' &&
+      !meansType(terms, record.type);
+    return RANK.otherField + (inPassing ? this.fields.length : place);
   }
 }

@@ -7,12 +7,14 @@ import type { Label } from './Entry';
 export class LabelList {
   private readonly labels: Label[] = [];
   private readonly ends: number[] = [];
+  private readonly byLength: (Label[] | undefined)[] = [];
   private joined = '';
 
   add(labels: readonly Label[]): void {
     labels.forEach((label) => {
       this.joined += `${label.letters} `;
       this.labels.push(label);
+      (this.byLength[label.letters.length] ??= []).push(label);
       this.ends.push(this.joined.length);
     });
   }
@@ -33,6 +35,11 @@ export class LabelList {
       at = joined.indexOf(letters, ends[index]);
     }
     return found;
+  }
+
+  /** Every label that may be the letters, whole, with one typo. */
+  aboutAsLongAs({ length }: string): Label[] {
+    return [-1, 0, 1].flatMap((extra) => this.byLength[length + extra] ?? []);
   }
 
   /**

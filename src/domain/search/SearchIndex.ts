@@ -5,22 +5,22 @@ import { LabelList } from './LabelList';
 import { nearMissIn, rankLabel } from './labels';
 import { parseQuery, type Query, type Term } from './query';
 import { Ranking } from './Ranking';
-import { RANK } from './ranks';
-import { SHORTEST_TYPO_LENGTH } from './typos';
+import { RANK, bandOf } from './ranks';
+import { SHORTEST_TYPO_LENGTH, endWithTypo } from './typos';
 import { WordIndex } from './WordIndex';
 
 /** Each group is best first. */
 export interface SearchResults {
   /** The query as it was understood, for `explain`. */
   query: Query;
-  /** The kinds that were found, the one with the best match first. */
+  /** The kinds that were found. One found by name comes before one that is not. */
   kinds: ListingKind[];
   exhibitor: Entry[];
   activity: Entry[];
   facility: Entry[];
 }
 
-/** With this many true matches, near misses would only be clutter. */
+/** With this many true matches, only a whole name is worth a near miss. */
 const ENOUGH_MATCHES = 10;
 const MOST_RESPELT_WORDS = 3;
 const CHARACTERS_PER_SLICE = 6000;
@@ -71,31 +71,32 @@ export class SearchIndex {
     this.rankTerms(query.terms, ranking, 0);
     if (
       ranking.size < ENOUGH_MATCHES &&
-      query.letters.length >= SHORTEST_TYPO_LENGTH
+      query.letters.length > SHORTEST_TYPO_LENGTH
     ) {
       this.rankNearNames(query, ranking);
       query.terms = this.rankRespelt(query.terms, ranking);
+    } else if (query.literal === null) {
+      this.rankNearWholeNames(query, ranking);
     }
     return this.group(query, ranking);
   }
 
   private group(query: Query, ranking: Ranking): SearchResults {
-    const results: SearchResults = {
-      query,
-      kinds: [],
+    const groups: Record<ListingKind, Entry[]> = {
       exhibitor: [],
       activity: [],
       facility: [],
     };
     ranking.forEachBestFirst((position) => {
       const entry = this.entries[position];
-      const { kind } = entry.listing;
-      if (results[kind].length === 0) {
-        results.kinds.push(kind);
-      }
-      results[kind].push(entry);
+      groups[entry.listing.kind].push(entry);
     });
-    return results;
+    const strength = (kind: ListingKind): number =>
+      bandOf(ranking.rankOf(groups[kind][0].position));
+    const kinds = (Object.keys(groups) as ListingKind[])
+      .filter((kind) => groups[kind].length > 0)
+      .sort((a, b) => strength(a) - strength(b));
+    return { query, kinds, ...groups };
   }
 
   private rankTerms(terms: Term[], ranking: Ranking, penalty: number): void {
@@ -116,6 +117,14 @@ export class SearchIndex {
       const miss = nearMissIn(label, query);
       if (miss) {
         ranking.offer(label.position, miss.rank);
+      }
+    });
+  }
+
+  private rankNearWholeNames({ letters }: Query, ranking: Ranking): void {
+    this.names.aboutAsLongAs(letters).forEach((label) => {
+      if (endWithTypo(letters, label.letters) === label.letters.length) {
+        ranking.offer(label.position, RANK.wholeButForATypo);
       }
     });
   }

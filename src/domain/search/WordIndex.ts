@@ -64,6 +64,6 @@ export class WordIndex {
           words.add(word);
         }
       });
-    return { typed, alternatives: Array.from(words) };
+    return { ...term, alternatives: Array.from(words) };
   }
 }

@@ -44,8 +44,8 @@ export class TracedText {
   }
 
   /** The first word that the term matches, if any does. */
-  findTerm({ typed, alternatives }: Term): Stretch[] {
-    return this.wordStarting(typed, false)
+  findTerm({ typed, isInitial, alternatives }: Term): Stretch[] {
+    return this.wordStarting(typed, isInitial)
       .concat(alternatives.flatMap((word) => this.wordStarting(word, true)))
       .slice(0, 1);
   }

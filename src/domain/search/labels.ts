@@ -2,11 +2,7 @@ import { foldText } from '../text';
 import type { Label } from './Entry';
 import type { Query } from './query';
 import { RANK } from './ranks';
-import {
-  SHORTEST_TYPO_LENGTH,
-  UNFINISHED_TYPO_LENGTH,
-  endWithTypo,
-} from './typos';
+import { UNFINISHED_TYPO_LENGTH, endWithTypo } from './typos';
 
 /** Fewer letters run into the next word by chance: "wa" in "W. Abbott". */
 const RUN_TOGETHER_LENGTH = 4;
@@ -78,19 +74,12 @@ export interface NearMiss {
 export function nearMissIn(label: Label, query: Query): NearMiss | null {
   const { letters, breaks } = label;
   const typed = query.letters;
-  // So few letters are convincing only as the whole of a name.
-  if (
-    typed.length <= SHORTEST_TYPO_LENGTH &&
-    letters.length > typed.length + 1
-  ) {
-    return null;
-  }
   const lastStart = letters.length - typed.length + 1;
   for (let word = 0; breaks[word] <= lastStart; word += 1) {
     const start = breaks[word];
     const end = endWithTypo(typed, letters, start);
     if (end - start === letters.length) {
-      return { rank: RANK.nearMiss + RANK.whole, start, end };
+      return { rank: RANK.wholeButForATypo, start, end };
     }
     const convincing =
       typed.length >= UNFINISHED_TYPO_LENGTH || breaks.includes(end);

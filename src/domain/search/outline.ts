@@ -3,11 +3,12 @@ import type { Entry } from './Entry';
 import { meansType, type ListingKind } from './fields';
 import type { SearchResults } from './SearchIndex';
 
-/** One line of the list of results. */
-export type OutlineLine =
+/** One line of results. Its id names its place, so that typing reuses rows. */
+export type OutlineLine = { id: string } & (
   | { line: 'nearest'; type: FacilityType }
   | { line: 'heading' | 'showAll'; kind: ListingKind; count: number }
-  | { line: 'result'; entry: Entry };
+  | { line: 'result'; entry: Entry }
+);
 
 /** How many results a group shows at first, by the number of groups. */
 const FIRST_FEW = [0, 8, 4, 3];
@@ -20,7 +21,11 @@ function typeAskedFor({ facility, query }: SearchResults): FacilityType | null {
 }
 
 export function resultLines(entries: readonly Entry[]): OutlineLine[] {
-  return entries.map((entry) => ({ line: 'result', entry }));
+  return entries.map((entry, index) => ({
+    id: `${entry.listing.kind} ${index}`,
+    line: 'result',
+    entry,
+  }));
 }
 
 /**
@@ -32,14 +37,19 @@ export function outlineOf(results: SearchResults): OutlineLine[] {
   const few = FIRST_FEW[results.kinds.length];
   const group = (kind: ListingKind): OutlineLine[] => {
     const entries = results[kind];
-    const heading = { line: 'heading', kind, count: entries.length } as const;
+    const heading = {
+      id: kind,
+      line: 'heading',
+      kind,
+      count: entries.length,
+    } as const;
     // "Show all" takes as much room as one more result.
     return entries.length <= few + 1
       ? [heading, ...resultLines(entries)]
       : [
           heading,
           ...resultLines(entries.slice(0, few)),
-          { ...heading, line: 'showAll' },
+          { ...heading, id: `${kind} rest`, line: 'showAll' },
         ];
   };
   const type = typeAskedFor(results);
@@ -48,7 +58,7 @@ export function outlineOf(results: SearchResults): OutlineLine[] {
   }
   const others = results.kinds.filter((kind) => kind !== 'facility');
   return [
-    { line: 'nearest', type },
+    { id: 'nearest', line: 'nearest', type },
     ...group('facility'),
     ...others.flatMap(group),
   ];

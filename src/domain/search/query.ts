@@ -7,6 +7,8 @@ export const QUERY_LENGTH = { min: 2, max: 200 };
 export interface Term {
   /** Matches any word that starts with it. */
   typed: string;
+  /** A letter alone that more was typed after. It matches only itself. */
+  isInitial: boolean;
   /** Whole words that also match: its singular, and any respellings. */
   alternatives: string[];
 }
@@ -18,7 +20,10 @@ export interface Query extends Phrase {
   terms: Term[];
 }
 
-const FILLERS = ['and', 'the', 'site'];
+/** Words that a record need not have, as in "where is the nearest toilet". */
+const FILLERS = wordsOf(
+  'and the of for site where is are near nearest closest',
+);
 
 function isFiller(word: string, isLast: boolean): boolean {
   return FILLERS.includes(word) || (isLast && 'and'.startsWith(word));
@@ -39,8 +44,9 @@ function tellingWords(words: string[]): string[] {
 
 function termsOf(words: string[]): Term[] {
   return tellingWords(words)
-    .map((typed) => ({
+    .map((typed, index, all) => ({
       typed,
+      isInitial: typed.length === 1 && index < all.length - 1,
       alternatives: /..[^s]s$/.test(typed) ? [typed.slice(0, -1)] : [],
     }))
     .sort((a, b) => b.typed.length - a.typed.length);

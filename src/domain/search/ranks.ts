@@ -11,7 +11,15 @@ export const RANK = {
   inside: 7,
   /** Plus the field's place among the record's fields. */
   otherField: 10,
+  wholeButForATypo: 20,
+  /** No one field has every word. Plus the place of the last field needed. */
+  scattered: 21,
   /** Plus the rank that the match would have had without its typo. */
-  nearMiss: 20,
+  nearMiss: 30,
   none: 255,
 };
+
+/** The same for all matches in a name, and for all matches in other fields. */
+export function bandOf(rank: number): number {
+  return Math.floor(rank / RANK.otherField);
+}

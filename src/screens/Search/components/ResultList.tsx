@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useLayoutEffect,
   useRef,
@@ -10,6 +10,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Frame } from '../../../components/Card';
 import { ListBand } from '../../../components/ListRow';
+import { RowList } from '../../../components/RowList';
 import { Type } from '../../../components/Type';
 import type { Listing, ListingKind } from '../../../domain/search/fields';
 import {
@@ -18,19 +19,17 @@ import {
   type OutlineLine,
 } from '../../../domain/search/outline';
 import type { SearchResults } from '../../../domain/search/SearchIndex';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useStack } from '../../../hooks/useStack';
 import { useSearch } from '../../../hooks/useStores';
 import { NearestRow } from './NearestRow';
 import { ResultRow } from './ResultRow';
 
-const GROUPS = {
-  exhibitor: { title: 'Exhibitors', route: 'Exhibitor' },
-  activity: { title: 'Activities', route: 'Activity' },
-  facility: { title: 'Facilities', route: 'Facility' },
-} as const;
-
-/** Each keystroke is a new list, not a change to the last one. */
-const START_AFRESH = { disabled: true };
+const GROUP_TITLES = {
+  exhibitor: 'Exhibitors',
+  activity: 'Activities',
+  facility: 'Facilities',
+};
 
 function typeOf(item: OutlineLine): string {
   return item.line === 'result' ? item.entry.listing.kind : item.line;
@@ -43,13 +42,14 @@ interface Props {
 
 export function ResultList({ text, results }: Props): ReactNode {
   const stack = useStack();
+  const openPlace = useOpenPlace();
   const search = useSearch();
   const list = useRef<FlashListRef<OutlineLine>>(null);
-  const [opened, setOpened] = useState<{
-    results: SearchResults;
-    kind: ListingKind;
-  }>();
-  const whole = opened?.results === results ? opened.kind : null;
+  const [opened, setOpened] = useState<{ text: string; kind: ListingKind }>();
+  if (opened && opened.text !== text) {
+    setOpened(undefined);
+  }
+  const whole = opened?.kind;
 
   useLayoutEffect(() => {
     list.current?.scrollToTop({ animated: false });
@@ -62,7 +62,7 @@ export function ResultList({ text, results }: Props): ReactNode {
 
   const open = ({ kind, record }: Listing): void => {
     leave();
-    stack.navigate(GROUPS[kind].route, { id: record.id });
+    openPlace({ kind, id: record.id });
   };
 
   const renderLine = ({ item }: { item: OutlineLine }): ReactElement => {
@@ -79,7 +79,7 @@ export function ResultList({ text, results }: Props): ReactNode {
         );
       case 'heading':
         return (
-          <ListBand title={GROUPS[item.kind].title}>
+          <ListBand title={GROUP_TITLES[item.kind]}>
             <Type variant="label">{item.count}</Type>
           </ListBand>
         );
@@ -92,10 +92,10 @@ export function ResultList({ text, results }: Props): ReactNode {
           <Button
             kind="link"
             label={`Show all ${item.count}`}
-            accessibilityHint={GROUPS[item.kind].title}
+            accessibilityHint={GROUP_TITLES[item.kind]}
             onPress={() => {
               Keyboard.dismiss();
-              setOpened({ results, kind: item.kind });
+              setOpened({ text, kind: item.kind });
             }}
           />
         );
@@ -105,7 +105,7 @@ export function ResultList({ text, results }: Props): ReactNode {
   return (
     <Frame>
       {whole && (
-        <ListBand title={GROUPS[whole].title}>
+        <ListBand title={GROUP_TITLES[whole]}>
           <Button
             kind="link"
             label="Show fewer"
@@ -113,13 +113,11 @@ export function ResultList({ text, results }: Props): ReactNode {
           />
         </ListBand>
       )}
-      <FlashList
+      <RowList
         ref={list}
         data={whole ? resultLines(results[whole]) : outlineOf(results)}
         renderItem={renderLine}
         getItemType={typeOf}
-        maintainVisibleContentPosition={START_AFRESH}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
       />
     </Frame>
