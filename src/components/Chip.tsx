@@ -44,7 +44,7 @@ export function Chip({
       onLayout={opensHere ? reveal : undefined}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, tap.style]}
     >
       {icon && <Icon name={icon} size={iconOnly ? 26 : 18} colour={ink} />}
       {!iconOnly && (

@@ -28,6 +28,7 @@ export function Choice<T>({
             label={words}
             selected={option === value}
             onPress={() => onChange(option)}
+            style={[styles.option, options.length > 4 && styles.inThrees]}
           />
         ))}
       </ChipCloud>
@@ -35,4 +36,8 @@ export function Choice<T>({
   );
 }
 
-const styles = StyleSheet.create({ choice: { gap: space.xs } });
+const styles = StyleSheet.create({
+  choice: { gap: space.xs },
+  option: { flexGrow: 1 },
+  inThrees: { minWidth: '30%' },
+});

@@ -42,21 +42,24 @@ export function Dialog({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <ScrollView
-          style={styles.sheet}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Type variant="heading" role="heading">
-            {title}
-          </Type>
-          {Boolean(message) && <Type>{message}</Type>}
-          {children}
+        <View style={styles.sheet}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            <Type variant="heading" role="heading">
+              {title}
+            </Type>
+            {Boolean(message) && <Type>{message}</Type>}
+            {children}
+          </ScrollView>
           <ButtonPair>
             <Button label={closeLabel} onPress={onClose} />
             {confirm && <Button kind="danger" {...confirm} />}
           </ButtonPair>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -69,13 +72,16 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.scrim,
   },
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: space.md,
     margin: space.md,
+    padding: space.lg,
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colours.straw,
     backgroundColor: colours.paper,
     boxShadow: `0 4px 16px ${colours.shadow}`,
   },
-  content: { gap: space.md, padding: space.lg },
+  scroller: { flexGrow: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  content: { gap: space.md },
 }));

@@ -4,11 +4,13 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
+import { NATIVE_DRIVER } from '../theme/motion';
 
 /** A heading, or a record. */
 type Row = string | { id: string };
 
 const UNANCHORED = { disabled: true };
+const STICKING = { useNativeDriver: NATIVE_DRIVER };
 
 function typeOf(row: Row): string {
   return typeof row;
@@ -31,6 +33,7 @@ export function RowList<T extends Row>(
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
+      stickyHeaderConfig={STICKING}
       {...props}
     />
   );

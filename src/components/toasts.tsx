@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { space, themedStyles } from '../theme';
+import { radius, space, themedStyles } from '../theme';
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
 
@@ -13,9 +13,6 @@ const ICONS: Record<ToastTone, IconName> = {
   good: 'check-circle-outline',
   danger: 'alert-circle-outline',
 };
-
-/** Clears the tab bar, or a screen's footer button. */
-const BOTTOM_CLEARANCE = 84;
 
 export function showToast(tone: ToastTone, title: string, hint?: string): void {
   Toast.show({
@@ -54,16 +51,16 @@ function ToastCard({ type, isVisible, text1 = '', text2 }: Props): ReactNode {
 const card: ToastConfig[string] = (toast) => <ToastCard {...toast} />;
 const CONFIG: ToastConfig = { plain: card, good: card, danger: card };
 
-/** Where toasts appear. Taps pass through them. */
+/** Toasts lie over the title plate, hiding no content. Taps pass through them. */
 export function ToastHost(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <Toast
       type="plain"
       config={CONFIG}
-      position="bottom"
+
       swipeable={false}
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      topOffset={top + space.sm}
     />
   );
 }
@@ -71,7 +68,10 @@ export function ToastHost(): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   toast: {
     alignSelf: 'stretch',
-    marginHorizontal: space.xl,
+    minHeight: 52,
+    justifyContent: 'center',
+    marginHorizontal: space.md,
+    borderRadius: radius.plate,
     pointerEvents: 'none',
     boxShadow: `0 4px 12px ${colours.shadow}`,
   },

@@ -1,6 +1,6 @@
 import { Animated, Easing, Platform } from 'react-native';
 
-const useNativeDriver = Platform.OS === 'ios' || Platform.OS === 'android';
+export const NATIVE_DRIVER = Platform.OS === 'ios' || Platform.OS === 'android';
 
 /** Eases a value to `toValue` without overshoot. A duration of 0 jumps. */
 export function glide(
@@ -13,6 +13,6 @@ export function glide(
     toValue,
     duration,
     easing,
-    useNativeDriver,
+    useNativeDriver: NATIVE_DRIVER,
   }).start();
 }

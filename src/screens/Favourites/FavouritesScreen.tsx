@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Frame } from '../../components/Card';
@@ -8,11 +9,11 @@ import { listText, listTitle } from '../../domain/shareText';
 import { countOf } from '../../domain/text';
 import { useStack } from '../../hooks/useStack';
 import { useFavourites, useGuide, useNotes } from '../../hooks/useStores';
+import { space } from '../../theme';
 import { NextUp } from '../shared/NextUp';
 import { NoFavourites } from '../shared/NoFavourites';
 import { StackPage } from '../shared/pages';
 import { ShareButton } from '../shared/ShareButton';
-import { ListTools } from './components/ListTools';
 import { useFavouriteRows, type Row } from './useFavouriteRows';
 import { useVisitOrder } from './useVisitOrder';
 
@@ -28,6 +29,14 @@ export const FavouritesScreen = observer(
     const exhibitors = useVisitOrder();
     const rows = useFavouriteRows(exhibitors);
     const { activities, unlistedCount } = favourites;
+
+    const unlisted =
+      unlistedCount > 0 ? (
+        <Banner
+          icon="eye-off-outline"
+          title={`${countOf(unlistedCount, 'item')} no longer listed`}
+        />
+      ) : null;
 
     function text(): string {
       const listed = [...new Set([...exhibitors, ...notes.exhibitors])].map(
@@ -53,16 +62,16 @@ export const FavouritesScreen = observer(
           )
         }
       >
-        {exhibitors.length > 0 && <ListTools />}
-        {unlistedCount > 0 && (
-          <Banner
-            icon="eye-off-outline"
-            title={`${countOf(unlistedCount, 'item')} no longer listed`}
-          />
-        )}
+        {rows.length === 0 && unlisted}
         {rows.length > 0 ? (
           <Frame>
-            <RowList data={rows} renderItem={drawRow} getItemType={typeOf} />
+            <RowList
+              data={rows}
+              renderItem={drawRow}
+              getItemType={typeOf}
+              ListHeaderComponent={unlisted}
+              ListHeaderComponentStyle={styles.header}
+            />
           </Frame>
         ) : (
           <NoFavourites hint="They gather here, ready to tick off as you walk the site.">
@@ -78,3 +87,5 @@ export const FavouritesScreen = observer(
     );
   },
 );
+
+const styles = StyleSheet.create({ header: { padding: space.sm } });

@@ -8,6 +8,7 @@ import { countOf } from '../../domain/text';
 import { useFavourites, useNotes } from '../../hooks/useStores';
 import { ActivityRow } from '../shared/ActivityRow';
 import { KeptNote } from './components/KeptNote';
+import { ListTools } from './components/ListTools';
 import { VisitRow } from './components/VisitRow';
 import { ChangeRow, DismissChanges } from './components/WhatChanged';
 
@@ -50,6 +51,7 @@ export function useFavouriteRows(exhibitors: Exhibitor[]): Row[] {
   );
   const dismiss =
     changes.length > 0 ? [row('dismiss', '', <DismissChanges />)] : [];
+  const tools = exhibitors.length > 0 ? [row('tools', '', <ListTools />)] : [];
   const visited = exhibitors.filter(({ id }) =>
     favourites.isVisited(id),
   ).length;
@@ -68,7 +70,7 @@ export function useFavouriteRows(exhibitors: Exhibitor[]): Row[] {
     ...section('What changed', [...changes, ...dismiss]),
     ...section(
       'Exhibitors',
-      exhibitors.map(visitRow),
+      [...tools, ...exhibitors.map(visitRow)],
       `${visited} of ${exhibitors.length} visited`,
     ),
     ...section(

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import type { Activity } from '../../domain/bundle/schema';
 import { whenLabel } from '../../domain/schedule/timing';
-import { dotted, spoken } from '../../domain/text';
+import { spoken } from '../../domain/text';
 import { STATE_WORDS, useActivityState } from '../../hooks/useActivityState';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { ClashWarning, useClash } from './ClashWarning';
@@ -34,7 +34,7 @@ export const ActivityRow = observer(function ActivityRow({
     <ListRow
       label={spoken(first, ...rest, STATE_WORDS[state], clash)}
       title={first}
-      detail={dotted(...rest)}
+      detail={rest.join('\n')}
       control={
         <StarButton type="activity" id={id} name={spoken(title, when)} />
       }

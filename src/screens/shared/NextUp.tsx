@@ -30,7 +30,7 @@ export const NextUp = observer(function NextUp(): ReactNode {
         style={styles.words}
       >
         <Type variant="secondary" colour="ink">
-          Your next {starts}
+          Your next session {starts}
         </Type>
         <Type variant="strong" numberOfLines={1} style={styles.title}>
           ★ {next.title}

@@ -3,6 +3,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { Chip, ChipCloud, ChipStrip } from '../../../components/Chip';
 import { Dialog } from '../../../components/Dialog';
 import { IconButton } from '../../../components/IconButton';
+import { sortByName } from '../../../domain/text';
 import { useGuide } from '../../../hooks/useStores';
 import { radius, themedStyles } from '../../../theme';
 
@@ -46,18 +47,6 @@ export const CategoryChips = observer(function CategoryChips({
     onChoose(id);
   }
 
-  function chips(choose: Props['onChoose']): ReactNode {
-    return [ALL, ...categories].map(({ id, name }) => (
-      <CategoryChip
-        key={id ?? ''}
-        id={id}
-        name={name}
-        selected={id === chosen}
-        onChoose={choose}
-      />
-    ));
-  }
-
   return (
     <>
       <ChipStrip
@@ -74,18 +63,37 @@ export const CategoryChips = observer(function CategoryChips({
           )
         }
       >
-        {chips(onChoose)}
+        {[ALL, ...categories].map(({ id, name }) => (
+          <CategoryChip
+            key={id ?? ''}
+            id={id}
+            name={name}
+            selected={id === chosen}
+            onChoose={onChoose}
+          />
+        ))}
       </ChipStrip>
       {open && (
         <Dialog title="Categories" onClose={() => setOpen(false)}>
-          <ChipCloud label="Categories">{chips(pick)}</ChipCloud>
+          <ChipCloud label="Categories">
+            {[ALL, ...sortByName(categories)].map(({ id, name }) => (
+              <Chip
+                key={id ?? ''}
+                label={name}
+                selected={id === chosen}
+                onPress={() => pick(id)}
+                style={styles.cell}
+              />
+            ))}
+          </ChipCloud>
         </Dialog>
       )}
     </>
   );
 });
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, cramped }) => ({
+  cell: { flexBasis: cramped ? '100%' : '48%', justifyContent: 'flex-start' },
   opener: {
     borderRadius: radius.plate,
     borderWidth: 1,

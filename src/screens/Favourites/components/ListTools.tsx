@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { Chip, ChipStrip } from '../../../components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
 import { usePosition, useSettings } from '../../../hooks/useStores';
+import { space } from '../../../theme';
 import { useShowOnMap } from '../../shared/map/useShowOnMap';
 
 /** "Nearest first" appears once location is allowed: this screen never asks. */
@@ -11,8 +13,9 @@ export const ListTools = observer(function ListTools(): ReactNode {
   const showOnMap = useShowOnMap();
   const nearest = values.favouritesOrder === 'nearest';
   return (
-    <ChipStrip role="group" label="Starred exhibitors">
+    <View style={styles.tools}>
       <Chip
+        style={styles.tool}
         role="button"
         icon="map-outline"
         label="Show on map"
@@ -20,6 +23,7 @@ export const ListTools = observer(function ListTools(): ReactNode {
       />
       {allowed && (
         <Chip
+          style={styles.tool}
           role="checkbox"
           icon={nearest ? 'check' : 'near-me'}
           label="Nearest first"
@@ -29,6 +33,17 @@ export const ListTools = observer(function ListTools(): ReactNode {
           }
         />
       )}
-    </ChipStrip>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: space.sm,
+    paddingBottom: 0,
+  },
+  tool: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Type } from '../../../components/Type';
-import { space, themedStyles } from '../../../theme';
+import { space, themedStyles, useTheme } from '../../../theme';
 
 export type Stage = 'waiting' | 'running' | 'done';
 
@@ -14,6 +14,7 @@ interface Props {
 
 export function ProgressBar({ label, stage, fraction }: Props): ReactNode {
   const styles = useStyles();
+  const { colours } = useTheme();
   const share = { waiting: 0, running: fraction, done: 1 }[stage];
   const percent = share === null ? undefined : Math.round(share * 100);
   const status = {
@@ -33,7 +34,12 @@ export function ProgressBar({ label, stage, fraction }: Props): ReactNode {
       style={styles.progress}
     >
       <View style={styles.words}>
-        <Type variant="strong">{label}</Type>
+        <Type variant="strong" style={styles.label}>
+          {label}
+        </Type>
+        {percent === undefined && (
+          <ActivityIndicator aria-hidden color={colours.gumDeep} />
+        )}
         <Type
           variant="label"
           colour={stage === 'done' ? 'good' : 'inkMuted'}
@@ -55,12 +61,15 @@ export function ProgressBar({ label, stage, fraction }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, cramped }) => ({
+const useStyles = themedStyles(({ colours }) => ({
   progress: { gap: space.sm, paddingVertical: space.xs },
   words: {
-    flexDirection: cramped ? 'column' : 'row',
-    justifyContent: 'space-between',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
   },
+  label: { flexGrow: 1, flexShrink: 1 },
   status: { fontVariant: ['tabular-nums'] },
   track: {
     height: 14,

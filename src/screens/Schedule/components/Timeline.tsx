@@ -17,6 +17,9 @@ interface Props {
   calendar: EventCalendar;
 }
 
+/** Leaves the end of the row before "now" in view, to show that there is more. */
+const PEEK = { viewOffset: -32 };
+
 function drawRow({ item }: { item: Row }): ReactElement {
   return typeof item === 'string' ? (
     <Type variant="heading" role="heading" style={styles.heading}>
@@ -44,7 +47,12 @@ export function Timeline({ activities, calendar }: Props): ReactNode {
   });
   return (
     <View style={styles.timeline}>
-      <RowList data={rows} renderItem={drawRow} initialScrollIndex={firstRow} />
+      <RowList
+        data={rows}
+        renderItem={drawRow}
+        initialScrollIndex={firstRow}
+        initialScrollIndexParams={PEEK}
+      />
     </View>
   );
 }
