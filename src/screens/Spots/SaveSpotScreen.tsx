@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import {
+  useCallback,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type ReactNode,
@@ -15,6 +15,7 @@ import type { LatLng } from '../../domain/geo';
 import { CAR_ID } from '../../domain/places';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { useGuide, useServices, useSpots } from '../../hooks/useStores';
+import type { SpotPosition } from '../../stores/SpotsStore';
 import type { ScreenProps } from '../../types/routes';
 import { LocationHelp } from '../shared/LocationHelp';
 import { PinPlacer } from '../shared/map/PinPlacer';
@@ -33,39 +34,49 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
   const spots = useSpots();
   const services = useServices();
   const { siteCentre } = useGuide().content;
-  const position = useLivePosition(handChosen ? 'ifAllowed' : 'ask');
-  const byHand = handChosen || (!position.allowed && !position.asking);
+  const position = useLivePosition('ifAllowed');
+  const [asked, setAsked] = useState(false);
+  const byHand = handChosen || (asked && !position.allowed);
   const [id] = useState(() => (isCar ? CAR_ID : services.newId()));
   const [typed, setTyped] = useState('');
   const [saved, setSaved] = useState(false);
-  const pin = useRef<LatLng>(position.fix ?? siteCentre);
-  const goodFix = !byHand && position.quality === 'good';
+  const { lat, lng } = position.fix ?? siteCentre;
+  const pin = useRef<LatLng>({ lat, lng });
+  // A fix from before this screen opened may be from before the car stopped.
+  const [earlier] = useState(position.fix);
+  const fix = position.here === earlier ? null : position.here;
+  const goodFix = !byHand && fix !== null && position.quality === 'good';
 
-  async function save(): Promise<void> {
-    const { lat, lng } = pin.current;
-    const where = byHand ? { lat, lng } : position.here;
-    const name = isCar ? 'My car' : typed.trim() || 'Saved spot';
-    if (where && (await spots.save(id, name, where))) {
-      showToast('good', isCar ? 'Car saved' : 'Spot saved');
-      setSaved(true);
-    }
-  }
+  const name = isCar ? 'My car' : typed.trim() || 'Saved spot';
 
-  const saveUnasked = useEffectEvent(save);
+  const save = useCallback(
+    async (where: SpotPosition | null) => {
+      if (where && (await spots.save(id, name, where))) {
+        setSaved(true);
+      }
+    },
+    [id, name, spots],
+  );
+
   useEffect(() => {
-    if (isCar && goodFix) {
-      saveUnasked();
+    if (!handChosen) {
+      position.ask().then(() => setAsked(true));
     }
-  }, [isCar, goodFix]);
+  }, [handChosen, position]);
+  useEffect(() => {
+    if (isCar && goodFix && !saved) {
+      save(fix);
+    }
+  }, [isCar, goodFix, fix, save, saved]);
 
   useEffect(() => {
     if (saved) {
+      showToast('good', isCar ? 'Car saved' : 'Spot saved');
       navigation.popTo('Spot', { id });
     }
-  }, [id, navigation, saved]);
+  }, [id, isCar, navigation, saved]);
 
-  const label =
-    byHand || goodFix || !position.here ? 'Save here' : 'Save here anyway';
+  const label = byHand || goodFix || !fix ? 'Save here' : 'Save here anyway';
   return (
     <StackPage
       scroll
@@ -75,8 +86,8 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
           kind="main"
           icon="map-marker-check-outline"
           label={label}
-          disabled={!byHand && !position.here}
-          onPress={save}
+          disabled={!byHand && !fix}
+          onPress={() => save(byHand ? pin.current : fix)}
         />
       }
     >
@@ -104,7 +115,7 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
         </>
       ) : (
         <>
-          <FixStatus />
+          <FixStatus fix={fix} good={goodFix} />
           <Button
             icon="map-marker-plus-outline"
             label="Place the pin by hand"

@@ -1,13 +1,16 @@
-import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/Banner';
 import { accuracyLabel } from '../../../domain/fix';
-import { usePosition } from '../../../hooks/useStores';
+import type { Fix } from '../../../domain/geo';
+
+interface Props {
+  fix: Fix | null;
+  good: boolean;
+}
 
 /** How good the position that is about to be saved is. */
-export const FixStatus = observer(function FixStatus(): ReactNode {
-  const { here, quality } = usePosition();
-  if (!here) {
+export function FixStatus({ fix, good }: Props): ReactNode {
+  if (!fix) {
     return (
       <Banner
         icon="crosshairs-question"
@@ -16,8 +19,8 @@ export const FixStatus = observer(function FixStatus(): ReactNode {
       />
     );
   }
-  const title = accuracyLabel(here.accuracy);
-  return quality === 'good' ? (
+  const title = accuracyLabel(fix.accuracy);
+  return good ? (
     <Banner
       tone="good"
       icon="crosshairs-gps"
@@ -31,4 +34,4 @@ export const FixStatus = observer(function FixStatus(): ReactNode {
       hint="Waiting for a better fix. Step clear of sheds and trees."
     />
   );
-});
+}
