@@ -8,6 +8,7 @@ const untranspiled = [
   '@rnmapbox',
   '@sayem314',
   '@shopify/flash-list',
+  'iconv-lite',
   'mobx',
   'uuid',
 ];

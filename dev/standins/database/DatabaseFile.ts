@@ -6,6 +6,10 @@ import { applyBatch, readRows } from './statements';
 /** Characters of journal beyond which the whole database is saved instead. */
 const MAX_JOURNAL_LENGTH = 64_000;
 
+/** SQLite's own file is in memory, so guarding it against a crash is waste. */
+const NO_DURABILITY =
+  'PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE';
+
 interface Loaded {
   sqlite: Sqlite;
   /** The batches since the image was saved, as a line of JSON each. */
@@ -69,9 +73,12 @@ export class DatabaseFile implements Database {
       this.disk.read<string>(this.journalKey),
     ]);
     const sqlite = new this.engine.Database(image?.slice());
-    for (const line of journal.split('\n').slice(0, -1)) {
-      applyBatch(sqlite, JSON.parse(line));
-    }
+    const batches = journal.split('\n').slice(0, -1);
+    sqlite.run(NO_DURABILITY);
+    applyBatch(
+      sqlite,
+      batches.flatMap((line) => JSON.parse(line)),
+    );
     this.loaded = { sqlite, journal };
     return this.loaded;
   }
@@ -82,8 +89,11 @@ export class DatabaseFile implements Database {
       return this.disk.write({ [this.journalKey]: loaded.journal });
     }
     loaded.journal = '';
+    const image = loaded.sqlite.export();
+    // Exporting reopens the database.
+    loaded.sqlite.run(NO_DURABILITY);
     return this.disk.write({
-      [this.imageKey]: loaded.sqlite.export(),
+      [this.imageKey]: image,
       [this.journalKey]: '',
     });
   }

@@ -36,8 +36,13 @@ const FIRST_WORDS = {
   batch: ['INSERT', 'UPDATE', 'DELETE', 'CREATE', 'DROP', 'ALTER', 'PRAGMA'],
 };
 
+const passed = { query: new Set<string>(), batch: new Set<string>() };
+
 /** Throws if the statement would fail, or misbehave, on an old Android phone. */
 export function checkStatement(sql: string, use: 'query' | 'batch'): void {
+  if (passed[use].has(sql)) {
+    return;
+  }
   const [firstWord] = sql.trim().split(/\s/, 1);
   if (!FIRST_WORDS[use].includes(firstWord.toUpperCase())) {
     throw new Error(
@@ -57,6 +62,7 @@ export function checkStatement(sql: string, use: 'query' | 'batch'): void {
   if (code.split('?').length - 1 > MAX_VARIABLES) {
     throw new Error(`too many SQL variables: the limit is ${MAX_VARIABLES}`);
   }
+  passed[use].add(sql);
 }
 
 /** Throws if Android could not read these values back as one row. */

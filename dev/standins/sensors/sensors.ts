@@ -28,6 +28,12 @@ const RAW_BIAS: Record<SensorName, Vector> = {
   gyroscope: [0.03, -0.02, 0.01],
   magnetometer: [100, -60, -290],
 };
+/** Calibration leaves a trace: only a dummy gyroscope reads exactly zero. */
+const CALIBRATED_BIAS: Record<SensorName, Vector> = {
+  accelerometer: [0, 0, 0],
+  gyroscope: [1e-5, 0, 0],
+  magnetometer: [0, 0, 0],
+};
 const SYSTEM_ACCURACY = { clean: 10, disturbed: 45 };
 
 /** The readings that one watcher gets, all from the same moving attitude. */
@@ -69,7 +75,8 @@ class SensorFeed {
 
   private report(sensor: SensorName, fitted: boolean, reading: Vector): void {
     if (fitted) {
-      const [x, y, z] = this.raw ? sum(reading, RAW_BIAS[sensor]) : reading;
+      const bias = this.raw ? RAW_BIAS : CALIBRATED_BIAS;
+      const [x, y, z] = sum(reading, bias[sensor]);
       this.listener.onSample({ sensor, x, y, z, time: this.time });
     } else if (!this.reportedAbsent.has(sensor)) {
       this.reportedAbsent.add(sensor);
