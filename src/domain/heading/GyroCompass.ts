@@ -1,6 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../geo';
-import { facing, LONGEST_GAP, type Estimate } from './estimate';
-import { northAt, type Expected } from './fieldFit';
+import { accuracyOf, facing, LONGEST_GAP, type Estimate } from './estimate';
+import { errorAt, northAt, type Expected } from './fieldFit';
 import { glimpseOf, inPhoneAxes } from './glimpse';
 import { GyroFrame } from './GyroFrame';
 import { NorthFinder } from './NorthFinder';
@@ -55,11 +54,12 @@ export class GyroCompass {
     if (!frame || !fit || !lastRate) {
       return null;
     }
-    const angle = northAt(fit, lastRate.time / 1000);
+    const time = lastRate.time / 1000;
+    const angle = northAt(fit, time);
     const north = { x: Math.cos(angle), y: Math.sin(angle), z: 0 };
     return {
       magnetic: facing(inPhoneAxes(frame, north), frame.up),
-      accuracy: isDisputed ? Infinity : (2 * fit.error) / RADIANS_PER_DEGREE,
+      accuracy: isDisputed ? Infinity : accuracyOf(errorAt(fit, time)),
       nearSteel: expected.offset !== null || fit.trust < DISTURBED_TRUST,
     };
   }

@@ -13,7 +13,7 @@ const GRAVITY = 9.81;
 const TILT_MEMORY = 5;
 /** Seconds over which a gyroscope's bias can be taken as steady. */
 const BIAS_MEMORY = 40;
-/** The first reading counts as this many seconds, or one jolt reads as bias. */
+/** Seconds by which learning starts gently, or one jolt would read as bias. */
 const HEAD_START = 2;
 
 /** Three directions that stay put in the world, given in the phone's axes. */
@@ -35,7 +35,7 @@ export class GyroFrame implements Axes {
   up: Vector;
   /** What the gyroscope reads at rest, as far as gravity reveals it. */
   bias: Vector;
-  private age = HEAD_START;
+  private age = 0;
 
   constructor(acceleration: Vector, bias: Vector) {
     this.up = unit(acceleration);
@@ -54,13 +54,16 @@ export class GyroFrame implements Axes {
   }
 
   /**
-   * Leans `up` towards gravity. The gains begin as those of a straight-line fit
-   * to every reading so far, which learns even a large bias within seconds.
+   * Leans `up` towards gravity. The gains begin as those of an average, then of
+   * a straight-line fit to every reading so far, which learns even a large bias
+   * within seconds.
    */
   level(acceleration: Vector, seconds: number): void {
     this.age += seconds;
-    const tiltGain = Math.max(4 / this.age, 1 / TILT_MEMORY);
-    const biasGain = Math.max(6 / this.age ** 2, 1 / TILT_MEMORY / BIAS_MEMORY);
+    const span = this.age + HEAD_START;
+    const averaging = 1 / (this.age + seconds);
+    const tiltGain = Math.max(averaging, 4 / span, 1 / TILT_MEMORY);
+    const biasGain = Math.max(6 / span ** 2, 1 / TILT_MEMORY / BIAS_MEMORY);
     const lean = scaled(cross(this.up, acceleration), seconds / GRAVITY);
     this.rotate(scaled(lean, tiltGain));
     this.bias = plus(this.bias, lean, biasGain);

@@ -1,5 +1,5 @@
 import { partsOf, type EarthField } from './earthField';
-import type { Estimate } from './estimate';
+import { DOUBT_ABOVE, TRUST_BELOW, type Estimate } from './estimate';
 import { GyroCompass } from './GyroCompass';
 import { PlainCompass } from './PlainCompass';
 import type { MotionSample, SystemHeading } from './samples';
@@ -14,9 +14,6 @@ export interface HeadingReading {
   hint: CalibrationHint | null;
 }
 
-/** Degrees of possible error at which doubt begins, and at which it ends. */
-const DOUBT_ABOVE = 30;
-const TRUST_BELOW = 25;
 /** Milliseconds for which a hint outlasts its cause, so that it never flickers. */
 const HINT_LINGER = 1000;
 

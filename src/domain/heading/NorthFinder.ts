@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '../geo';
+import { accuracyOf, DOUBT_ABOVE, TRUST_BELOW } from './estimate';
 import {
   FIELD_NOISE,
   northAt,
@@ -35,7 +36,7 @@ export class NorthFinder {
   fit: FieldFit | null = null;
   /** Holds the last well-measured offset, which a straight walk cannot give. */
   expected: Expected;
-  private readonly glimpses: Glimpse[] = [];
+  private glimpses: Glimpse[] = [];
   private forming: Glimpse | null = null;
   private readings = 0;
   private dueAt = -Infinity;
@@ -66,6 +67,7 @@ export class NorthFinder {
     } else if (this.fit && this.readings === 1) {
       // One reading later, so that no single step pays for both fits.
       this.challenge(this.fit);
+      this.startAfreshIfClear(this.fit);
     }
   }
 
@@ -130,6 +132,28 @@ export class NorthFinder {
     this.rival = rival;
     if (rival.cost < fit.cost - WINNING_MARGIN) {
       this.fit = rival;
+    }
+  }
+
+  /**
+   * A visitor who does as the hint says need not wait for the past to be
+   * outvoted. Stepping clear takes a moment, and turning a circle longer.
+   */
+  private startAfreshIfClear(fit: FieldFit): void {
+    if (accuracyOf(fit.error) > DOUBT_ABOVE) {
+      this.tryLatest(2 * RIVAL_GLIMPSES, null);
+      this.tryLatest(RIVAL_GLIMPSES, this.expected.offset);
+    }
+  }
+
+  private tryLatest(count: number, offset: Vector | null): void {
+    const { expected } = this;
+    const latest = this.glimpses.slice(-count);
+    const guess = firstGuess(latest, { ...expected, offset });
+    const fresh = refine(refine(guess, latest, expected), latest, expected);
+    if (accuracyOf(fresh.error) < TRUST_BELOW) {
+      this.glimpses = latest;
+      this.fit = fresh;
     }
   }
 }

@@ -1,6 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../geo';
 import type { FieldParts } from './earthField';
-import { facing, LONGEST_GAP, type Estimate } from './estimate';
+import { accuracyOf, facing, LONGEST_GAP, type Estimate } from './estimate';
 import type { MotionSample } from './samples';
 import { blend, dot, lengthOf, plus, unit, type Vector } from './vector';
 
@@ -56,7 +55,7 @@ export class PlainCompass {
     );
     return {
       magnetic: facing(north, up),
-      accuracy: (2 * stray) / earth.horizontal / RADIANS_PER_DEGREE,
+      accuracy: accuracyOf(stray / earth.horizontal),
       nearSteel: true,
     };
   }

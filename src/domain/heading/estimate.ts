@@ -11,6 +11,15 @@ export interface Estimate {
   nearSteel: boolean;
 }
 
+/** The accuracies at which doubt begins, and at which it ends. */
+export const DOUBT_ABOVE = 30;
+export const TRUST_BELOW = 25;
+
+/** From a standard error in radians. */
+export function accuracyOf(error: number): number {
+  return (2 * error) / RADIANS_PER_DEGREE;
+}
+
 /** Seconds. In a longer silence the phone may have been turned anywhere. */
 export const LONGEST_GAP = 0.5;
 

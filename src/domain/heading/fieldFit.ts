@@ -46,6 +46,11 @@ export function northAt(model: FieldModel, time: number): number {
   return model.north + model.drift * (time - model.time);
 }
 
+/** Grows while the magnetometer is silent and the gyroscope carries on alone. */
+export function errorAt(fit: FieldFit, time: number): number {
+  return Math.hypot(fit.error, DRIFT_SPREAD * (time - fit.time));
+}
+
 /**
  * Trusts a glimpse less as the model fails to explain it, and as that failure
  * changes, which is the mark of walking past steel. Steel's reach has no edge,

@@ -98,6 +98,7 @@ const useStyles = themedStyles(({ colours }) => ({
     maxWidth: '40%',
     alignItems: 'center',
     justifyContent: 'center',
+    marginLeft: space.sm,
     padding: space.xs,
     borderLeftWidth: 1,
     borderColor: colours.hairline,
