@@ -29,7 +29,7 @@ test('an empty category says so, and offers the way back', async () => {
 
 test('the detail screen has the facts, the map and the hosted activities', async () => {
   const app = await launchApp();
-  await app.tap(/^Mulga Ag, Site M 12/);
+  await app.tap('Mulga Ag, Livestock, Tractors, M 12');
   await app.advance(1000);
   [
     'M 12',

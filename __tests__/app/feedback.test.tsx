@@ -16,7 +16,7 @@ test('feedback about an exhibitor needs one, and a contact must be usable', asyn
   await app.tap('Exhibitor');
   expect(screen.getByLabelText('Submit')).toBeDisabled();
   await app.type('Which exhibitor?', 'm12');
-  await app.tap('Choose Mulga Ag');
+  await app.tap(/^Choose Mulga Ag,/);
   await app.tap(/^4 of 5/);
   await app.type('E-mail or phone (optional)', '5550');
   expect(screen.getByText(/^Enter an e-mail address/)).toBeVisible();

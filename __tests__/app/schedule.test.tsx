@@ -19,7 +19,7 @@ test('states follow the clock, in words', async () => {
   const app = await openSchedule([
     anActivity('Talk', { start: '10:45', end: '11:00' }),
   ]);
-  expect(item('Talk')).toHaveAccessibleName('Talk, 10:45–11:00 am, Main Arena');
+  expect(item('Talk')).toHaveAccessibleName('Talk, Main Arena, 10:45–11:00 am');
   await app.advance(5 * MINUTE);
   expect(item('Talk')).toHaveTextContent(/On now/);
   await app.advance(15 * MINUTE);

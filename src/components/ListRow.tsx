@@ -32,12 +32,12 @@ export function ListRow({
     <View style={styles.row}>
       <Tap {...tap} style={[styles.main, !control && styles.alone]}>
         <View style={styles.body}>
-          {leading}
           <View style={styles.words}>
             <Type variant="strong">{title}</Type>
             {Boolean(detail) && <Type variant="secondary">{detail}</Type>}
             {children}
           </View>
+          {leading}
         </View>
         {trailing ?? (!control && <Icon name="chevron-right" />)}
       </Tap>
@@ -81,9 +81,20 @@ const useStyles = themedStyles(({ colours, cramped }) => ({
     paddingLeft: space.md,
   },
   alone: { paddingRight: space.sm },
+  // Reversed, so that the title is read first although `leading` is seen first.
   body: cramped
-    ? { flex: 1, alignItems: 'flex-start', gap: space.xs }
-    : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+    ? {
+        flex: 1,
+        flexDirection: 'column-reverse',
+        alignItems: 'flex-start',
+        gap: space.xs,
+      }
+    : {
+        flex: 1,
+        flexDirection: 'row-reverse',
+        alignItems: 'center',
+        gap: space.md,
+      },
   words: cramped ? { alignSelf: 'stretch' } : { flex: 1 },
   band: {
     flexDirection: 'row',

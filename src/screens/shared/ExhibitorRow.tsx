@@ -4,7 +4,6 @@ import { ListRow } from '../../components/ListRow';
 import { SiteTag } from '../../components/SiteTag';
 import { Type } from '../../components/Type';
 import type { Exhibitor } from '../../domain/bundle/schema';
-import { siteLabel } from '../../domain/places';
 import { dotted, spoken } from '../../domain/text';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useGuide } from '../../hooks/useStores';
@@ -30,9 +29,10 @@ export const ExhibitorRow = observer(function ExhibitorRow({
   const { id, name } = exhibitor;
   const openPlace = useOpenPlace();
   const categories = useGuide().categoryNames(exhibitor);
+  const noted = note && `Note: ${note}`;
   return (
     <ListRow
-      label={spoken(name, siteLabel(siteNumber), lead, ...categories, note)}
+      label={spoken(name, lead, ...categories, noted, siteNumber)}
       title={name}
       detail={dotted(lead, ...categories)}
       leading={<SiteTag inList siteNumber={siteNumber} />}
@@ -41,7 +41,7 @@ export const ExhibitorRow = observer(function ExhibitorRow({
     >
       {Boolean(note) && (
         <Type variant="secondary" colour="gumDeep" numberOfLines={2}>
-          Note: {note}
+          {noted}
         </Type>
       )}
     </ListRow>

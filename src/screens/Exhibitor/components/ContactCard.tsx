@@ -22,6 +22,7 @@ export function ContactCard({
       .catch(() => showToast('danger', 'This phone has no app to open that'));
   }
 
+  const shortAddress = website?.replace(/^https?:\/\/|\/$/g, '');
   return (
     <Card rows>
       {phone ? (
@@ -36,9 +37,9 @@ export function ContactCard({
       {website ? (
         <ListRow
           role="link"
-          label={`Website ${website}`}
+          label={`Website ${shortAddress}`}
           title="Website"
-          detail={website.replace(/^https?:\/\/|\/$/g, '')}
+          detail={shortAddress}
           leading={<Icon name="web" colour="gumDeep" />}
           trailing={<Icon name="open-in-new" size={20} />}
           onPress={() => open(website)}

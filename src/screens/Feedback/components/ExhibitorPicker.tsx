@@ -35,7 +35,7 @@ export const ExhibitorPicker = observer(function ExhibitorPicker({
     return (
       <ListRow
         key={id}
-        label={`${verb} ${name}`}
+        label={`${verb} ${name}, ${siteNumber}`}
         title={name}
         leading={<SiteTag inList siteNumber={siteNumber} />}
         trailing={<Icon name={icon} />}

@@ -15,9 +15,11 @@ interface Props {
 function MessageField({ control }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: 'message' });
   const length = typedLength(field.value);
-  const problem = length > 0 ? fieldState.error?.message : undefined;
+  // Always read, because the form reports changes only to what has been read.
+  const { error, isTouched } = fieldState;
+  const problem = length > 0 ? error?.message : undefined;
   // Too short is not a mistake while the first words are still being typed.
-  const mistaken = fieldState.isTouched || length > MESSAGE_LENGTH.max;
+  const mistaken = isTouched || length > MESSAGE_LENGTH.max;
   const advice = problem && `${problem} (${length} so far)`;
   return (
     <Field

@@ -47,24 +47,26 @@ export const TimelineItem = observer(function TimelineItem({
         <Tap
           label={spoken(
             title,
-            hoursLabel(activity),
             locationName,
-            STATE_WORDS[state],
             clash,
+            STATE_WORDS[state],
+            hoursLabel(activity),
           )}
           onPress={() => openPlace({ kind: 'activity', id })}
           style={styles.words}
         >
+          <View>
+            <Type
+              variant="strong"
+              colour={ink}
+              style={state === 'cancelled' && styles.struck}
+            >
+              {title}
+            </Type>
+            <Type variant="secondary">{locationName}</Type>
+            <ClashWarning words={clash} />
+          </View>
           <StateBadge state={state} />
-          <Type
-            variant="strong"
-            colour={ink}
-            style={state === 'cancelled' && styles.struck}
-          >
-            {title}
-          </Type>
-          <Type variant="secondary">{locationName}</Type>
-          <ClashWarning words={clash} />
         </Tap>
         <StarButton type="activity" id={id} name={title} />
       </View>
@@ -101,6 +103,12 @@ const useStyles = themedStyles(({ colours, cramped, totalScale }) => ({
     backgroundColor: colours.liveWash,
   },
   over: { borderStyle: 'dashed', backgroundColor: 'transparent' },
-  words: { flex: 1, gap: 2, paddingVertical: 10, paddingLeft: space.md },
+  words: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    gap: 2,
+    paddingVertical: 10,
+    paddingLeft: space.md,
+  },
   struck: { textDecorationLine: 'line-through' },
 }));
