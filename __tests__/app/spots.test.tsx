@@ -56,6 +56,15 @@ test('replacing the car asks first, and does not use a fix from before the drive
   expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
 });
 
+test('pocketing the phone before a fix does not save wherever it comes out', async () => {
+  const app = await tapMyCar({ gpsSignal: false });
+  await app.set({ foreground: false });
+  await app.set({ foreground: true, gpsSignal: true, position: at(400, 0) });
+  await app.advance(5000);
+  expect(screen.getByLabelText('Save here')).toBeEnabled();
+  expect(screen.queryByText(/^Parked/)).toBeNull();
+});
+
 test('with location refused, the pin is placed by hand', async () => {
   const app = await tapMyCar({ locationAnswer: 'denied' });
   await app.run(() => app.map().onSettled({ centre: at(200, 0), zoom: 17 }));

@@ -63,11 +63,15 @@ export const SaveSpotScreen = observer(function SaveSpotScreen({
       position.ask().then(() => setAsked(true));
     }
   }, [handChosen, position]);
+  // Once the phone is pocketed, the next fix may be far from the car.
+  const [unprompted, setUnprompted] = useState(isCar);
+  const untilLeft = useCallback(() => () => setUnprompted(false), []);
+  useWhileInFront(asked ? untilLeft : null);
   useEffect(() => {
-    if (isCar && goodFix && !saved) {
+    if (unprompted && goodFix && !saved) {
       save(fix);
     }
-  }, [isCar, goodFix, fix, save, saved]);
+  }, [unprompted, goodFix, fix, save, saved]);
 
   useEffect(() => {
     if (saved) {
