@@ -63,13 +63,15 @@ describe('a tap made before the last one is stored', () => {
     expect(app.root.favourites.changed).toEqual([]);
   });
 
-  test('does not move the car back', async () => {
+  test('neither moves the car back nor loses its note', async () => {
     const app = await launchStores();
     await app.root.spots.save(CAR_ID, 'My car', at(0, 0));
     app.root.spots.save(CAR_ID, 'My car', at(900, 900));
     await app.root.spots.writeNote(CAR_ID, 'Row 14');
     await app.restart();
-    expect(app.root.spots.all).toMatchObject([at(900, 900)]);
+    expect(app.root.spots.all).toMatchObject([
+      { ...at(900, 900), note: 'Row 14' },
+    ]);
   });
 });
 

@@ -45,7 +45,7 @@ export class DraftsStore {
     const { rating, message, name, contact } = fields;
     const editedAt = this.services.clock.now();
     const started = rating !== null || (message + name + contact).trim() !== '';
-    return this.marks.edit(id, started ? { id, fields, editedAt } : null);
+    return this.marks.edit(id, started ? { fields, editedAt } : null);
   }
 
   /** Moves a draft into the outbox. If that fails, the draft stays. */

@@ -7,13 +7,13 @@ import { observeStore, oneAtATime } from './support';
 
 export type SaveState = 'saved' | 'saving' | 'failed';
 
-/** Typing that the database does not have yet. A null `mark` is a removal. */
+/** Typing that the database does not have yet. Null `fields` are a removal. */
 interface Edit<T> extends Mark {
-  mark: T | null;
+  fields: Partial<T> | null;
   failed: boolean;
 }
 
-type Fields<T> = Omit<T, 'eventKey'>;
+type Fields<T> = Omit<T, 'eventKey'> & Pick<Mark, 'id'>;
 
 /**
  * One table of the visitor's marks, mirrored in memory. Ids are the current
@@ -62,40 +62,38 @@ export class MarkSet<T extends Mark> {
     return edit.failed ? 'failed' : 'saving';
   }
 
-  /** Shows the marks only once they are stored. */
+  /** Shows the marks only once they are stored. Earlier typing goes with the old. */
   put(...fields: Fields<T>[]): Promise<boolean> {
-    const marks = fields.map(this.complete);
-    return this.inTurn(() => this.replace(marks));
+    const marks = fields.map((it) => ({ ...it, ...this.refer(it.id) }) as T);
+    const earlier = marks.flatMap((it) => this.edits.get(markKey(it)) ?? []);
+    return this.inTurn(() => this.store(marks, earlier));
   }
 
   /** Changes some fields of whichever of these marks are still there. */
   amend(...changes: (Mark & Partial<T>)[]): Promise<boolean> {
     return this.inTurn(() =>
-      this.replace(
+      this.store(
         changes.flatMap((change) => {
-          const mark = this.latest(markKey(change));
+          const mark = this.saved.get(markKey(change));
           return mark ? { ...mark, ...change } : [];
         }),
       ),
     );
   }
 
-  remove(mark: T): Promise<boolean> {
+  remove(mark: Mark): Promise<boolean> {
     return this.inTurn(() =>
-      this.saves.attempt(this.thing, this.table.remove(mark), () => {
-        this.saved.delete(markKey(mark));
-        this.edits.delete(markKey(mark));
-      }),
+      this.erase(mark, () => this.edits.delete(markKey(mark))),
     );
   }
 
   /**
-   * For text as it is typed: shown at once, stored behind the typing, and kept
-   * in memory if storing fails. Null removes the mark.
+   * For text as it is typed: shown at once over what is stored, stored behind
+   * the typing, and kept in memory if that fails. A new mark needs every field,
+   * and null removes one.
    */
-  edit(id: string, fields: Fields<T> | null): Promise<boolean> {
-    const mark = fields && this.complete(fields);
-    const edit = { ...this.refer(id), mark, failed: false };
+  edit(id: string, fields: Partial<T> | null): Promise<boolean> {
+    const edit = { ...this.refer(id), fields, failed: false };
     this.edits.set(markKey(edit), edit);
     return this.flush();
   }
@@ -108,34 +106,40 @@ export class MarkSet<T extends Mark> {
     });
   }
 
-  private async replace(marks: T[]): Promise<boolean> {
+  private async store(marks: T[], settled: Edit<T>[] = []): Promise<boolean> {
     return (
       marks.length === 0 ||
-      this.saves.attempt(this.thing, this.table.put(...marks), () =>
-        marks.forEach((mark) => {
-          this.saved.set(markKey(mark), mark);
-          this.edits.delete(markKey(mark));
-        }),
-      )
+      this.saves.attempt(this.thing, this.table.put(...marks), () => {
+        marks.forEach((mark) => this.saved.set(markKey(mark), mark));
+        settled.forEach(this.settle);
+      })
     );
   }
 
   private async write(edit: Edit<T>): Promise<boolean> {
-    const { mark } = edit;
     const key = markKey(edit);
-    const stored = await this.saves.attempt(
-      this.thing,
-      mark ? this.table.put(mark) : this.table.remove(edit as Mark as T),
-      () => (mark ? this.saved.set(key, mark) : this.saved.delete(key)),
-    );
-    if (this.edits.get(key) === edit) {
-      runInAction(() =>
-        stored
-          ? this.edits.delete(key)
-          : this.edits.set(key, { ...edit, failed: true }),
-      );
+    const mark = this.latest(key);
+    const stored = await (mark
+      ? this.store([mark], [edit])
+      : this.erase(edit, () => this.settle(edit)));
+    if (!stored && this.edits.get(key) === edit) {
+      runInAction(() => this.edits.set(key, { ...edit, failed: true }));
     }
     return stored;
+  }
+
+  private erase(mark: Mark, dropTyping: () => void): Promise<boolean> {
+    return this.saves.attempt(this.thing, this.table.remove(mark as T), () => {
+      this.saved.delete(markKey(mark));
+      dropTyping();
+    });
+  }
+
+  /** Drops an edit, unless more has been typed since. */
+  private settle(edit: Edit<T>): void {
+    if (this.edits.get(markKey(edit))?.fields === edit.fields) {
+      this.edits.delete(markKey(edit));
+    }
   }
 
   private get all(): T[] {
@@ -145,14 +149,15 @@ export class MarkSet<T extends Mark> {
 
   private latest(key: string): T | undefined {
     const edit = this.edits.get(key);
-    return edit ? (edit.mark ?? undefined) : this.saved.get(key);
+    const saved = this.saved.get(key);
+    if (!edit) {
+      return saved;
+    }
+    const { eventKey, id, fields } = edit;
+    return fields ? ({ ...saved, ...fields, eventKey, id } as T) : undefined;
   }
 
   private refer(id: string): Mark {
     return { eventKey: this.guide.eventKey, id };
-  }
-
-  private complete(fields: Fields<T>): T {
-    return { ...fields, eventKey: this.guide.eventKey } as T;
   }
 }

@@ -44,7 +44,7 @@ export class NotesStore {
 
   /** Deleting all of its text removes the note. */
   write({ id, name, siteNumber }: Exhibitor, text: string): Promise<boolean> {
-    return this.marks.edit(id, text ? { id, name, siteNumber, text } : null);
+    return this.marks.edit(id, text ? { name, siteNumber, text } : null);
   }
 
   remove(note: Note): Promise<boolean> {

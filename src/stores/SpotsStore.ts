@@ -50,8 +50,7 @@ export class SpotsStore {
   }
 
   async writeNote(id: string, note: string): Promise<boolean> {
-    const spot = this.marks.find(id);
-    return spot ? this.marks.edit(id, { ...spot, note }) : false;
+    return this.marks.find(id) ? this.marks.edit(id, { note }) : false;
   }
 
   saveStateOf(id: string): SaveState {
