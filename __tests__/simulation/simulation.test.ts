@@ -38,5 +38,5 @@ test.each([
   ['a map that stays connected', faults.mapThatStaysConnected, /calls out/],
 ])('it catches %s', async (_, planted, breach) => {
   const { failure } = await simulate({ days: 100, seed: 1, planted });
-  expect(String(failure?.error)).toMatch(breach);
+  expect(failure?.reason).toMatch(breach);
 });

@@ -1,26 +1,9 @@
 import type { GuideContent } from '../../src/domain/bundle/schema';
-import type { Feedback } from '../../src/domain/feedback';
 import { editions } from './editions';
-import { Breach } from './Journal';
-import { NOTHING_STORED, type Stored } from './records';
+import { insist } from './invariants';
+import { readStored, readStoredGuide, type Stored } from './records';
 import type { Screens } from './Screens';
 import type { World } from './World';
-
-const WHOLE = 'The guide is one whole version';
-const OWN_EVENT = 'Marks stay with their event';
-const SENT = '"Sent" means that the host has it, once';
-const SHOWN = 'A failed save is shown';
-const MAP = 'A map on screen never calls out';
-
-export function insist(
-  holds: unknown,
-  invariant: string,
-  evidence: string,
-): asserts holds {
-  if (!holds) {
-    throw new Breach(invariant, evidence);
-  }
-}
 
 /** Returns the edition's place in the order of publishing. */
 function checkWhole(content: GuideContent, sitePlan: string | null): number {
@@ -29,12 +12,12 @@ function checkWhole(content: GuideContent, sitePlan: string | null): number {
   const whole = editions()[index]?.whole;
   insist(
     whole?.content === JSON.stringify(content),
-    WHOLE,
+    'whole',
     `${version} is not a valid edition as it was published`,
   );
   insist(
     sitePlan === null || whole?.sitePlan === sitePlan,
-    WHOLE,
+    'whole',
     `${version} does not have its own site plan`,
   );
   return index;
@@ -42,8 +25,7 @@ function checkWhole(content: GuideContent, sitePlan: string | null): number {
 
 /** Checks the invariants on the database, on the screens and at the host. */
 export class Inspector {
-  private stored = NOTHING_STORED;
-  private writes = 0;
+  private stored: Stored = { records: new Map(), outbox: [] };
   private editionIndex = -1;
   private readonly eventKeys = new Map<string, number>();
   private lastShown: unknown[] = [];
@@ -51,13 +33,8 @@ export class Inspector {
   constructor(private readonly world: World) {}
 
   async inspect(): Promise<void> {
-    const { ledger, phone, screens } = this.world;
-    if (phone.seen.writes !== this.writes) {
-      const stored = await this.world.readStored();
-      this.checkStoredGuide(stored);
-      this.stored = stored;
-      this.writes = phone.seen.writes;
-    }
+    const { ledger, screens } = this.world;
+    await this.readWhatWasWritten();
     if (screens?.root.startup.phase === 'ready') {
       this.checkScreens(screens);
     }
@@ -68,15 +45,37 @@ export class Inspector {
     }
   }
 
+  /** Once all is quiet, the screens must show what is stored and no more. */
+  async inspectAtRest(): Promise<void> {
+    await this.inspect();
+    this.world.ledger.restartFrom(this.stored.records);
+    await this.inspect();
+  }
+
+  private async readWhatWasWritten(): Promise<void> {
+    const statements = this.world.disk.written.splice(0);
+    if (statements.length > 0) {
+      const database = await this.world.openDatabase();
+      this.stored = await readStored(database);
+      if (statements.some(([sql]) => sql.includes('documents'))) {
+        this.checkStoredGuide(await readStoredGuide(database));
+      }
+    }
+  }
+
   private checkScreens(screens: Screens): void {
     const { disk, ledger, phone } = this.world;
     const { root, shown, failedSaves, leaveMap } = screens;
     insist(
       failedSaves === disk.refusedSaves,
-      SHOWN,
+      'shown',
       `${disk.refusedSaves} were refused and ${failedSaves} shown`,
     );
-    insist(!leaveMap || !phone.seen.mapConnected, MAP, 'Mapbox is connected');
+    insist(
+      !leaveMap || !phone.seen.mapConnected,
+      'quietMap',
+      'Mapbox is connected',
+    );
     this.checkShownGuide(screens);
     ledger.check('on screen', shown.records, shown.covers);
     this.checkFeedback(root.outbox.items);
@@ -85,7 +84,7 @@ export class Inspector {
   private checkShownGuide({ root, sitePlan }: Screens): void {
     const guide = root.guide.current;
     const [lastGuide, lastPlan] = this.lastShown;
-    insist(guide, WHOLE, 'the app is open without one');
+    insist(guide, 'whole', 'the app is open without one');
     if (guide !== lastGuide || sitePlan !== lastPlan) {
       checkWhole(guide.content, sitePlan && JSON.stringify(sitePlan));
       this.lastShown = [guide, sitePlan];
@@ -93,21 +92,25 @@ export class Inspector {
     const stored = editions()[this.editionIndex]?.version;
     insist(
       root.guide.version === stored,
-      WHOLE,
+      'whole',
       `${root.guide.version} is on screen, but ${stored} is stored`,
     );
   }
 
-  private checkStoredGuide({ guide, sitePlan }: Stored): void {
-    if (guide === this.stored.guide && sitePlan === this.stored.sitePlan) {
+  private checkStoredGuide([guide, sitePlan]: string[]): void {
+    if (!guide && this.editionIndex < 0) {
       return;
     }
-    insist(guide.endsWith('}'), WHOLE, 'the stored guide is gone or cut short');
+    insist(
+      guide.endsWith('}'),
+      'whole',
+      'the stored guide is gone or cut short',
+    );
     const { content, eventKey } = JSON.parse(guide);
     const index = checkWhole(content, sitePlan);
     insist(
-      index > this.editionIndex,
-      WHOLE,
+      index >= this.editionIndex,
+      'whole',
       `it went back to ${content.version}`,
     );
     this.editionIndex = index;
@@ -120,20 +123,20 @@ export class Inspector {
     this.eventKeys.forEach((key, id) =>
       insist(
         (id === eventId) === (key === eventKey),
-        OWN_EVENT,
+        'ownEvent',
         `${eventId} is filed under ${eventKey}, and ${id} was under ${key}`,
       ),
     );
     this.eventKeys.set(eventId, eventKey);
   }
 
-  private checkFeedback(items: Feedback[]): void {
+  private checkFeedback(items: Stored['outbox']): void {
     for (const { id, status, message } of items) {
       const copies = this.world.host.feedback.filter((it) => it.id === id);
-      insist(copies.length <= 1, SENT, `the host has ${id} more than once`);
+      insist(copies.length <= 1, 'sent', `the host has ${id} more than once`);
       insist(
         status !== 'sent' || copies[0]?.message === message,
-        SENT,
+        'sent',
         `the host does not have "${message}"`,
       );
     }

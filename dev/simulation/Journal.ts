@@ -1,18 +1,19 @@
 import type { Clock } from '../../src/services/system';
 
 export const HEADINGS = ['Fault', 'Action', 'Outcome'] as const;
-export type Heading = (typeof HEADINGS)[number];
+type Heading = (typeof HEADINGS)[number];
 export type Tally = Record<Heading, Record<string, number>>;
 
 export function emptyTally(): Tally {
   return { Fault: {}, Action: {}, Outcome: {} };
 }
 
-/** A promise to the visitor that the app has broken. */
-export class Breach extends Error {
-  constructor(invariant: string, evidence: string) {
-    super(`${invariant}: ${evidence}`);
-  }
+export function addTo(
+  counts: Tally[Heading],
+  name: string,
+  times: number,
+): void {
+  counts[name] = (counts[name] ?? 0) + times;
 }
 
 /** One day's trace. A fault is counted when it strikes, not when it is armed. */
@@ -25,7 +26,7 @@ export class Journal {
   ) {}
 
   count(heading: Heading, name: string, detail = ''): void {
-    this.tally[heading][name] = (this.tally[heading][name] ?? 0) + 1;
+    addTo(this.tally[heading], name, 1);
     this.entries.push([this.clock.now(), heading, `${name}  ${detail}`]);
   }
 

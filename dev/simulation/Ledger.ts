@@ -1,13 +1,14 @@
-import { Breach } from './Journal';
+import { insist } from './invariants';
 
 /** Undefined is a record that does not exist. */
-export type Value = string | undefined;
-export type Effect = (before: Value) => Value;
+type Value = string | undefined;
+/** A list means that any of its values would be right. */
+export type Effect = (before: Value) => Value | Value[];
 
 /** The visitor's records, each under a key such as `note 0/mulga-ag`. */
 export type Records = Map<string, string>;
 
-export interface Entry {
+interface Entry {
   effect: Effect;
   /** One that is `open` may or may not have been stored. */
   state: 'open' | 'confirmed' | 'refused';
@@ -18,7 +19,7 @@ function valuesAfter(entries: Entry[]): Set<Value> {
   for (const { effect, state } of entries) {
     if (state !== 'refused') {
       const kept = state === 'open' ? values : [];
-      values = [...new Set([...kept, ...values.map(effect)])];
+      values = [...new Set([...kept, ...values.flatMap(effect)])];
     }
   }
   return new Set(values);
@@ -47,8 +48,9 @@ export class Ledger {
         const [found, ...expected] = [records.get(key), ...allowed].map(
           (value) => JSON.stringify(value) ?? 'nothing',
         );
-        throw new Breach(
-          'Nothing confirmed is lost',
+        insist(
+          false,
+          'kept',
           `${key} is ${found} ${where}, not ${expected.join(' or ')}`,
         );
       }

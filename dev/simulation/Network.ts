@@ -6,7 +6,7 @@ import type { Journal } from './Journal';
 
 export const HOST_URL = 'https://guide.example.com';
 
-export interface Reply extends Answer {
+interface Reply extends Answer {
   url: string;
   contentType: string;
 }

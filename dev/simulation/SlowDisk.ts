@@ -29,6 +29,8 @@ export class SlowDisk {
   edgesToLive = Infinity;
   /** How many of the visitor's own saves a full disk has refused in this run. */
   refusedSaves = 0;
+  /** Every statement that reached the database, until it is taken from here. */
+  readonly written: SqlStatement[] = [];
   private run = 0;
 
   constructor(
@@ -51,7 +53,10 @@ export class SlowDisk {
           query: (sql, values) => onDatabase(() => query(sql, values)),
           batch: (statements) =>
             onDatabase(() =>
-              this.write(labelOf(statements), () => batch(statements)),
+              this.write(labelOf(statements), () => {
+                this.written.push(...statements);
+                return batch(statements);
+              }),
             ),
         };
       },

@@ -4,6 +4,7 @@ import { createHttpServices } from '../../adapters/http';
 import type { Transport } from '../../adapters/http/request';
 import { SECOND } from '../../src/domain/time';
 import type { Services } from '../../src/services';
+import type { Database } from '../../src/services/persistence';
 import { RootStore } from '../../src/stores/RootStore';
 import { Dice } from '../sample/Dice';
 import { ManualClock } from '../standins/clock/ManualClock';
@@ -13,7 +14,6 @@ import { EventHost } from './EventHost';
 import { Journal, type Tally } from './Journal';
 import { Ledger } from './Ledger';
 import { HOST_URL, Network } from './Network';
-import { readStored, type Stored } from './records';
 import { Screens } from './Screens';
 import { SlowDisk } from './SlowDisk';
 import { xhrOn } from './xhr';
@@ -96,8 +96,9 @@ export class World {
     return uuidFrom({ random: Uint8Array.from({ length: 16 }, byte) });
   }
 
-  async readStored(): Promise<Stored> {
-    return readStored(await this.services.openDatabase('headland-1.db'));
+  /** The app's database, with no delay or fault in the way. */
+  openDatabase(): Promise<Database> {
+    return this.services.openDatabase('headland-1.db');
   }
 
   private newProcess(): Services {

@@ -3,10 +3,9 @@ import { encloses, padBounds } from '../../src/domain/geo';
 import { MINUTE } from '../../src/domain/time';
 import type { RootStore } from '../../src/stores/RootStore';
 import { reachForGuide } from './events';
-import { insist } from './Inspector';
+import { insist } from './invariants';
 import type { World } from './World';
 
-const RECOVERY = 'The app recovers once the faults stop';
 /** The outbox's longest wait, and a minute for the posts. */
 const LONGEST_BACKOFF = 16 * MINUTE;
 
@@ -34,12 +33,12 @@ function stopFaults({
 async function checkOutbox({ outbox }: RootStore, world: World): Promise<void> {
   await world.clock.advance(LONGEST_BACKOFF);
   for (const { id, status } of outbox.items) {
-    insist(/sent|failed/.test(status), RECOVERY, `${id} is still ${status}`);
+    insist(/sent|failed/.test(status), 'recovery', `${id} is still ${status}`);
     outbox.retry(id);
   }
   await world.clock.advance(2 * MINUTE);
   for (const { id, status } of outbox.items) {
-    insist(status === 'sent', RECOVERY, `${id} is ${status} after Retry`);
+    insist(status === 'sent', 'recovery', `${id} is ${status} after Retry`);
     world.journal.count('Outcome', 'Feedback delivered');
   }
 }
@@ -49,7 +48,7 @@ async function checkDownloads(root: RootStore, world: World): Promise<void> {
   update.check('visitor');
   await world.clock.advance(2 * MINUTE);
   const { version } = world.host.edition;
-  insist(guide.version === version, RECOVERY, `${version} is not installed`);
+  insist(guide.version === version, 'recovery', `${version} is not installed`);
   const site = guide.current?.content.mapBounds;
   const region = mapPack.held?.region;
   insist(
@@ -57,7 +56,7 @@ async function checkDownloads(root: RootStore, world: World): Promise<void> {
       region &&
       encloses(region.bounds, padBounds(site, SITE_MARGIN_METRES - 2)) &&
       (await services.mapPacks.isStored(region)),
-    RECOVERY,
+    'recovery',
     'no stored map covers the site',
   );
 }
@@ -80,7 +79,7 @@ function checkReminders(
   );
   insist(
     found === expected,
-    RECOVERY,
+    'recovery',
     `reminders are [${found}], not [${expected}]`,
   );
   wanted.forEach(() => journal.count('Outcome', 'Reminder waiting at the end'));
@@ -95,7 +94,7 @@ export async function spendEvening(world: World): Promise<void> {
     await world.clock.advance(2 * MINUTE);
   }
   const root = world.openGuide;
-  insist(root, RECOVERY, 'the guide does not open');
+  insist(root, 'recovery', 'the guide does not open');
   await checkOutbox(root, world);
   // A failed map and the reminders are tried again on returning to the app.
   world.phone.set({ foreground: false });

@@ -3,7 +3,7 @@ import { loseMapPacks } from '../standins/mapPacks';
 import type { World } from './World';
 
 /** Something that happens to the phone, the host or the visitor's attention. */
-export type Event = (world: World) => unknown;
+type Event = (world: World) => unknown;
 
 const flap: Event = ({ dice, journal, phone }) => {
   const online = dice.chance(70);

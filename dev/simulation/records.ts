@@ -6,18 +6,8 @@ import type { Records } from './Ledger';
 /** What the database holds, read without any of the app's own code. */
 export interface Stored {
   records: Records;
-  outbox: Feedback[];
-  /** The text of each document, or nothing. */
-  guide: string;
-  sitePlan: string;
+  outbox: Pick<Feedback, 'id' | 'status' | 'message'>[];
 }
-
-export const NOTHING_STORED: Stored = {
-  records: new Map(),
-  outbox: [],
-  guide: '',
-  sitePlan: '',
-};
 
 const RECORDS = `
   SELECT 'star ' || eventKey || '/' || id AS key,
@@ -29,23 +19,21 @@ const RECORDS = `
   UNION ALL SELECT 'feedback ' || id, message FROM outbox`;
 
 export async function readStored(database: Database): Promise<Stored> {
-  const lastTable = "SELECT name FROM sqlite_master WHERE name = 'drafts'";
-  if ((await database.query(lastTable)).length === 0) {
-    return NOTHING_STORED;
-  }
   const rows = await database.query<{ key: string; value: string }>(RECORDS);
+  return {
+    records: new Map(rows.map(({ key, value }) => [key, value])),
+    outbox: await database.query('SELECT id, status, message FROM outbox'),
+  };
+}
+
+/** The text of the guide and of its site plan, which is empty if missing. */
+export async function readStoredGuide(database: Database): Promise<string[]> {
   const pages = await database.query<{ name: string; body: string }>(
     'SELECT name, body FROM documents ORDER BY name, page',
   );
-  const [guide, sitePlan] = ['guide', 'sitePlan'].map((wanted) =>
+  return ['guide', 'sitePlan'].map((wanted) =>
     pages.map(({ name, body }) => (name === wanted ? body : '')).join(''),
   );
-  return {
-    records: new Map(rows.map(({ key, value }) => [key, value])),
-    outbox: await database.query('SELECT * FROM outbox'),
-    guide,
-    sitePlan,
-  };
 }
 
 /** The key of a star, note or spot at the event whose guide is open. */

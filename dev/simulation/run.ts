@@ -1,7 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
 import { machineLabel, printTable } from '../../bench/support/table';
-import { Breach, HEADINGS } from './Journal';
-import { STEPS_PER_DAY, simulate } from './simulate';
+import { HEADINGS } from './Journal';
+import { simulateOnAllCores } from './onAllCores';
+import { STEPS_PER_DAY } from './simulate';
 
 function wholeNumber(text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) {
@@ -12,13 +13,13 @@ function wholeNumber(text: string): number {
 
 async function run(options: { days: number; seed: number }): Promise<void> {
   const { days } = options;
-  const { tally, failure, trace } = await simulate(options);
+  const { tally, failure, trace } = await simulateOnAllCores(options);
   if (failure || days === 1) {
     console.log(`${trace.join('\n')}\n`);
   }
   if (failure) {
-    const { error, seed } = failure;
-    console.error(error instanceof Breach ? `Broken: ${error.message}` : error);
+    const { reason, seed } = failure;
+    console.error(`Broken: ${reason}`);
     console.error(`Replay: npm run -s simulate -- --days 1 --seed ${seed}`);
     process.exitCode = 1;
     return;

@@ -4,6 +4,7 @@ import type { RootStore } from '../../src/stores/RootStore';
 import { spendEvening } from './evening';
 import { EVENTS, changeLuck, reachForGuide } from './events';
 import { Inspector } from './Inspector';
+import { Breach } from './invariants';
 import { emptyTally, type Tally } from './Journal';
 import { ACTIONS, type Tap } from './visitor';
 import { World, type PlantedFault } from './World';
@@ -24,7 +25,7 @@ const actionDeck = ACTIONS.flatMap((it) =>
     .map(() => it),
 );
 
-interface Options {
+export interface Options {
   days: number;
   /** That of the first day. Each later day's is one more. */
   seed: number;
@@ -34,7 +35,7 @@ interface Options {
 export interface Result {
   tally: Tally;
   /** The simulation stops at the first. */
-  failure: { seed: number; error: unknown } | null;
+  failure: { seed: number; reason: string } | null;
   /** That of the last day. */
   trace: string[];
 }
@@ -93,7 +94,7 @@ async function liveDay(world: World): Promise<void> {
     await inspector.inspect();
   }
   await spendEvening(world);
-  await inspector.inspect();
+  await inspector.inspectAtRest();
 }
 
 /** Each day is a new phone, and depends on nothing but its own seed. */
@@ -108,7 +109,10 @@ export async function simulate({
     const world = new World(sqlite, seed, tally, planted);
     const failure = await liveDay(world).then(
       () => null,
-      (error) => ({ seed, error }),
+      (error) => ({
+        seed,
+        reason: error instanceof Breach ? error.message : error.stack,
+      }),
     );
     world.phone.kill();
     if (failure || seed === first + days - 1) {

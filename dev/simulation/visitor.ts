@@ -95,11 +95,12 @@ const typeSpotNote: Action = (root, { dice }) => {
       typed: true,
       change: [
         keyOf(root, 'spot', spot.id),
-        // A note goes with the spot that it was typed on.
-        (before) =>
-          before?.startsWith(`${spot.name}:`)
-            ? `${spot.name}: ${note}`
-            : before,
+        (before) => {
+          const name = before?.split(':')[0];
+          const noted = name && `${name}: ${note}`;
+          // A spot that was already being replaced may take the note with it.
+          return name === spot.name ? noted : [before, noted];
+        },
       ],
     }
   );
