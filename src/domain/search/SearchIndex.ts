@@ -5,7 +5,7 @@ import { LabelList } from './LabelList';
 import { nearMissIn, rankLabel } from './labels';
 import { parseQuery, type Query, type Term } from './query';
 import { Ranking } from './Ranking';
-import { RANK, bandOf } from './ranks';
+import { RANK, bestOfItsSort } from './ranks';
 import { SHORTEST_TYPO_LENGTH, endWithTypo } from './typos';
 import { WordIndex } from './WordIndex';
 
@@ -13,7 +13,7 @@ import { WordIndex } from './WordIndex';
 export interface SearchResults {
   /** The query as it was understood, for `explain`. */
   query: Query;
-  /** The kinds that were found. One found by name comes before one that is not. */
+  /** The kinds that were found, the one with the best match first. */
   kinds: ListingKind[];
   exhibitor: Entry[];
   activity: Entry[];
@@ -91,8 +91,11 @@ export class SearchIndex {
       const entry = this.entries[position];
       groups[entry.listing.kind].push(entry);
     });
-    const strength = (kind: ListingKind): number =>
-      bandOf(ranking.rankOf(groups[kind][0].position));
+    // Most people who type "tractor" want the dealers, not the tractor pull.
+    const strength = (kind: ListingKind): number => {
+      const rank = ranking.rankOf(groups[kind][0].position);
+      return kind === 'exhibitor' ? bestOfItsSort(rank) : rank;
+    };
     const kinds = (Object.keys(groups) as ListingKind[])
       .filter((kind) => groups[kind].length > 0)
       .sort((a, b) => strength(a) - strength(b));

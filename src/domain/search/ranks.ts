@@ -19,7 +19,7 @@ export const RANK = {
   none: 255,
 };
 
-/** The same for all matches in a name, and for all matches in other fields. */
-export function bandOf(rank: number): number {
-  return Math.floor(rank / RANK.otherField);
+/** The best rank of any match in a name, or of any in another field. */
+export function bestOfItsSort(rank: number): number {
+  return rank - (rank % RANK.otherField);
 }

@@ -9,6 +9,7 @@ import {
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Frame } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
 import { ListBand } from '../../../components/ListRow';
 import { RowList } from '../../../components/RowList';
 import { Type } from '../../../components/Type';
@@ -22,6 +23,7 @@ import type { SearchResults } from '../../../domain/search/SearchIndex';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useStack } from '../../../hooks/useStack';
 import { useSearch } from '../../../hooks/useStores';
+import { useTheme } from '../../../theme';
 import { NearestRow } from './NearestRow';
 import { ResultRow } from './ResultRow';
 
@@ -33,6 +35,15 @@ const GROUP_TITLES = {
 
 function typeOf(item: OutlineLine): string {
   return item.line === 'result' ? item.entry.listing.kind : item.line;
+}
+
+function ShowFewer({ onPress }: { onPress(): void }): ReactNode {
+  const button = { label: 'Show fewer', onPress };
+  return useTheme().cramped ? (
+    <IconButton {...button} icon="chevron-up" />
+  ) : (
+    <Button {...button} kind="link" />
+  );
 }
 
 interface Props {
@@ -106,11 +117,7 @@ export function ResultList({ text, results }: Props): ReactNode {
     <Frame>
       {whole && (
         <ListBand title={GROUP_TITLES[whole]}>
-          <Button
-            kind="link"
-            label="Show fewer"
-            onPress={() => setOpened(undefined)}
-          />
+          <ShowFewer onPress={() => setOpened(undefined)} />
         </ListBand>
       )}
       <RowList
