@@ -93,8 +93,10 @@ export class NorthFinder {
    */
   private isSameSteel(glimpse: Glimpse, fit: FieldFit): boolean {
     const { glimpses } = this;
-    const now = withoutOffset(glimpse, fit.offset);
-    const before = withoutOffset(glimpses[glimpses.length - 1], fit.offset);
+    // The fit's own offset may have soaked up the steel that it began beside.
+    const offset = this.expected.offset ?? fit.offset;
+    const now = withoutOffset(glimpse, offset);
+    const before = withoutOffset(glimpses[glimpses.length - 1], offset);
     return (
       !this.isEarthLike(now, fit) && lengthOf(minus(now, before)) < FIELD_NOISE
     );
