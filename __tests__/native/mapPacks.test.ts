@@ -49,6 +49,8 @@ async function finish() {
 
 test('Mapbox starts off the network, with telemetry off', async () => {
   await elapse();
+  expect(mapbox.history).toEqual([]);
+  await mapPacks.isStored(REGION);
   expect(mapbox.history).toEqual([
     'token pk.example',
     'connected false',

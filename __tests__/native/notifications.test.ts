@@ -105,3 +105,14 @@ test('a tap that launched the app gives its path', async () => {
   centre.openedBy = REMINDER.id;
   expect(await phone.launch().notifications.taps.initial()).toBe('activity/17');
 });
+
+test('a tap is acted on once: when it comes or, unheard, at the next start', async () => {
+  const { centre, notifications } = setUp();
+  await notifications.schedule(REMINDER);
+  await centre.announce(REMINDER.id, { inFront: false });
+  expect(await notifications.taps.initial()).toBe('activity/17');
+
+  notifications.taps.watch(() => {});
+  await centre.announce(REMINDER.id, { inFront: false });
+  expect(await notifications.taps.initial()).toBeNull();
+});

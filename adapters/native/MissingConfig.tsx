@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
 import { StandaloneMessage } from '../../src/components/StandaloneMessage';
 import { device } from './device';
 
@@ -10,10 +11,13 @@ interface Props {
 export function MissingConfig({ problems }: Props): ReactElement {
   useEffect(() => device.hideSplash(), []);
   return (
-    <StandaloneMessage
-      icon="cog-outline"
-      title="This build is not set up"
-      hint={`${problems.join('\n')}\n\nFill in phone.config.json, as docs/phone-build.md describes, then build again.`}
-    />
+    <>
+      <StatusBar barStyle="default" />
+      <StandaloneMessage
+        icon="cog-outline"
+        title="This build is not set up"
+        hint={`${problems.join('\n')}\n\nFill in phone.config.json, as docs/phone-build.md describes, then build again.`}
+      />
+    </>
   );
 }

@@ -71,8 +71,10 @@ function listenForTaps(): IncomingLinks {
   const listeners = new Set<(path: string) => void>();
   const onEvent = async ({ type, detail }: Event): Promise<void> => {
     const tapped = type === EventType.PRESS && fromNative(detail.notification);
-    if (tapped) {
+    if (tapped && listeners.size > 0) {
       listeners.forEach((listener) => listener(tapped.path));
+      // The library also keeps each tap as the launching one, until it is read.
+      await notifee.getInitialNotification();
     }
   };
   // A tap on the lock screen comes before the app does: a background event.

@@ -19,7 +19,11 @@ export function fakeNotifications() {
       fake.waiting.set(notification.id, { notification, trigger });
     },
     getTriggerNotifications: async () => [...fake.waiting.values()],
-    getInitialNotification: async () => fake.waiting.get(fake.openedBy) ?? null,
+    async getInitialNotification() {
+      const opener = fake.waiting.get(fake.openedBy) ?? null;
+      fake.openedBy = null;
+      return opener;
+    },
   };
   const ios = {
     cancelTriggerNotification: async (id) => fake.waiting.delete(id),
@@ -45,6 +49,7 @@ export function fakeNotifications() {
     /** Type 1 is a tap, and 3 a delivery. */
     async announce(id, { type = 1, inFront }) {
       const { notification } = fake.waiting.get(id);
+      fake.openedBy = type === 1 ? id : fake.openedBy;
       const event = { type, detail: { notification } };
       if (inFront || isIos) {
         emit(inFront ? EVENT : `${EVENT}-background`, event);

@@ -43,8 +43,9 @@ export function fakePhone() {
       // A copy, because some libraries write to their native module.
       NativeModules[name] = { ...module };
     }
-    global.XMLHttpRequest =
-      require('react-native/Libraries/Network/XMLHttpRequest').default;
+    global.XMLHttpRequest = jest.requireActual(
+      'react-native/Libraries/Network/XMLHttpRequest',
+    ).default;
   }
 
   function launch() {

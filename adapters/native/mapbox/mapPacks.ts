@@ -32,17 +32,20 @@ async function setUp(token: string): Promise<void> {
 }
 
 export function createMapPacks(token: string): MapPacks {
-  const ready = setUp(token);
+  let settingUp: Promise<void> | undefined;
+  // On first use, so that a reminder arriving in a pocket does not start Mapbox.
+  const ready = (): Promise<void> => (settingUp ??= setUp(token));
   return {
     async isStored(region) {
-      await ready;
-      return hasAllTiles(await statusOf(nameOf(region)));
+      await ready();
+      const pack = await offlineManager.getPack(nameOf(region));
+      return hasAllTiles(await statusOf(pack));
     },
 
     async download(region, onProgress) {
       // Reversed zooms or a bad style address crash iOS outright.
       mapPackFileSchema.parse({ ...DEFAULT_MAP_PACK_FILE, ...region });
-      await ready;
+      await ready();
       const name = nameOf(region);
       const { styleUrl: styleURL, minZoom, maxZoom } = region;
       const { ne, sw } = cornersOf(region.bounds);
@@ -62,7 +65,7 @@ export function createMapPacks(token: string): MapPacks {
     },
 
     async keepOnly(region) {
-      await ready;
+      await ready();
       for (const { name } of await offlineManager.getPacks()) {
         if (name !== nameOf(region)) {
           await offlineManager.deletePack(name);
@@ -71,7 +74,7 @@ export function createMapPacks(token: string): MapPacks {
     },
 
     async setConnected(connected) {
-      await ready;
+      await ready();
       setConnected(connected);
     },
   };

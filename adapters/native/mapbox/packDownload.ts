@@ -20,6 +20,10 @@ interface PackStatus {
   styleStored?: boolean;
 }
 
+interface Pack {
+  status(): Promise<PackStatus>;
+}
+
 const MEASURES = [
   'requiredResourceCount',
   'completedResourceCount',
@@ -44,10 +48,15 @@ export function hasAllTiles(status: PackStatus): boolean {
   return fractionOf(status) === 1;
 }
 
-export async function statusOf(name: string): Promise<PackStatus> {
-  const pack = await offlineManager.getPack(name);
+export async function statusOf(pack?: Pack): Promise<PackStatus> {
   // This rejects for a pack whose download never got as far as its tiles.
   return pack ? pack.status().catch(() => ({})) : {};
+}
+
+/** Looks the pack up only until it is found: that blocks Android's UI thread. */
+function statusReader(name: string): () => Promise<PackStatus> {
+  let pack: Pack | undefined;
+  return async () => statusOf((pack ??= await offlineManager.getPack(name)));
 }
 
 /** Adds up the news of one download. */
@@ -87,6 +96,7 @@ export function followDownload(
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     const tally = new Tally();
+    const readStatus = statusReader(name);
     const poller = setInterval(poll, POLL_INTERVAL);
     let ended = false;
     let shownPercent = -1;
@@ -118,7 +128,8 @@ export function followDownload(
       if (tally.idleTime >= STALL_TIME) {
         end(new Error('The map download stalled'));
       } else {
-        statusOf(name).then(learn, () => {});
+        // A poll that fails is no news, and counts towards a stall.
+        readStatus().then(learn, () => {});
       }
     }
 
