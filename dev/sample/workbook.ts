@@ -1,6 +1,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import writeExcelFile, {
+  type Cell,
+} from 'write-excel-file/universal-single-thread';
 import type { Activity, GuideContent } from '../../src/domain/bundle/schema';
 import type { AcceptedBundle } from '../../src/domain/bundle/validate';
 import { indexById } from '../../src/domain/collections';
@@ -116,7 +118,7 @@ export async function writeOfficeFolder(
   const sheets = Object.entries(sheetsOf(content, placeNames));
   const workbook = await writeExcelFile(
     sheets.map(([sheet, data]) => ({ sheet, data })),
-  ).toBuffer();
-  writeFileSync(join(folder, 'Sample guide.xlsx'), workbook);
+  ).toArrayBuffer();
+  writeFileSync(join(folder, 'Sample guide.xlsx'), Buffer.from(workbook));
   writeFileSync(join(folder, 'Sample plan.kml'), planAsKml(shapes));
 }

@@ -10,6 +10,7 @@ import { Findings } from '../Findings';
 import { refuse } from '../userError';
 import { assemble } from './assemble';
 import { changesBetween, type Changes } from './changes';
+import { readOffice } from './office';
 import { nextVersion, readOutFolder, writeOutFolder } from './outFolder';
 
 export interface Built {
@@ -39,16 +40,13 @@ function publish(
   findings: Findings,
 ): Built | undefined {
   const { last, versions } = readOutFolder(out);
-  const { content, mapPack } = assemble(folder, last?.content, now, findings);
+  const office = readOffice(folder, findings);
+  const content = assemble(office, last?.content, now);
   if (findings.problems.length > 0) {
     return undefined;
   }
   const version = nextVersion(now, versions);
-  const text = JSON.stringify({
-    version,
-    publishedAt: now.toISOString(),
-    ...content,
-  });
+  const text = JSON.stringify({ version, ...content });
   const verdict =
     Buffer.byteLength(text) > MAX_BUNDLE_BYTES
       ? OVERSIZED_BUNDLE
@@ -76,7 +74,7 @@ function publish(
     out,
     Object.entries({
       ...(kept ? {} : { [file]: text }),
-      'map-pack.json': pretty(mapPack),
+      'map-pack.json': pretty(office.event.mapPack),
       'version.json': pretty({ version: built.content.version, bundle: file }),
     }),
   );

@@ -45,7 +45,7 @@ export function readNotices(
     const record = {
       id: row.text('Id'),
       title: row.need('Title', 'the notice’s title').text('Title'),
-      body: row.paragraphs('Body'),
+      body: row.need('Body', 'what visitors should know').paragraphs('Body'),
       publishedAt: now.toISOString(),
       expiresAt: row.read('Expires', (value) => parseExpiry(value, event)),
     };

@@ -17,29 +17,24 @@ import type { EventFacts } from './event';
 type TimedRow = Row<'Day' | 'Start' | 'End'>;
 
 const OPEN_END = /^(late|close|tb[acd]|all[ -]?day)$/i;
-const DAWN = 6 * 60;
 const DUSK = 18 * 60;
 
-/** Refuses an end before its start, unless it is plainly in the small hours. */
+/** Refuses an end before its start, unless it is plainly the same night's. */
 function checkOrder(start: Clock, end: Clock): void {
-  if (end.minutes >= start.minutes) {
+  const atMidnight = end.minutes < 60 && (end.named || end.style === '24h');
+  if (end.minutes >= start.minutes || atMidnight) {
     return;
   }
-  const from = timeLabel(timeOf(start));
-  const couldBePm =
-    end.minutes >= 60 && end.minutes + HALF_DAY >= start.minutes;
+  const fault = `ends before its start of ${timeLabel(timeOf(start))}`;
+  const couldBePm = end.minutes + HALF_DAY >= start.minutes;
   const lateNight = start.style === '24h' && start.minutes >= DUSK;
-  if (
-    end.style !== 'said' &&
-    end.minutes < 13 * 60 &&
-    (couldBePm || (end.style === 'bare' && !lateNight))
-  ) {
-    refuse(`ends before its start of ${from}. Add am or pm to the end.`);
+  if (end.style === 'bare' && (couldBePm || !lateNight)) {
+    refuse(`${fault}. Add am or pm to the end.`);
   }
-  const overnight =
-    end.minutes <= DAWN || (start.minutes >= DUSK && end.minutes < HALF_DAY);
-  if (!overnight) {
-    refuse(`ends before its start of ${from}. Correct one of the two.`);
+  if (couldBePm) {
+    refuse(
+      `${fault}. Check its am or pm. If it does run overnight, write the end with its day, as in Wed 1am, or as midnight.`,
+    );
   }
 }
 

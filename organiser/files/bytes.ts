@@ -59,13 +59,14 @@ export function decodeText(bytes: Uint8Array): string {
       'utf-8-sig',
       'utf-16',
       'utf-16-le',
+      'utf-16-be',
       'windows-1252',
     ],
     maxBytes: MAX_UNZIPPED_MB * MB,
   });
   return decode(
     bytes,
-    encoding ??
+    encoding?.replace(/-SIG$/, '') ??
       refuse('is not a text file, despite its name. Use Save As to make one.'),
   );
 }

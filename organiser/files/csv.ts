@@ -5,13 +5,13 @@ import { linesOf, textCell, type Grid, type Line } from './grid';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
-/** Other programs write `="0412"` to stop Excel from making a number of it. */
-const GUARDED_TEXT = /^="([^"]*)"$/;
+/** Booking systems write `="0412"` to keep its 0, and 12.0 for a whole number. */
+const EXPORTED_FORM = /^="([^"]*)"$|^(\d+)\.0$/;
 
 function linesIn(rows: string[][]): Line[] {
   return linesOf(
     rows.map((row) =>
-      row.map((field) => textCell(field.replace(GUARDED_TEXT, '$1'))),
+      row.map((field) => textCell(field.replace(EXPORTED_FORM, '$1$2'))),
     ),
   );
 }
@@ -38,5 +38,8 @@ export function readCsv(
       `row ${(errors[0].row ?? 0) + 1} has a quotation mark out of place, so the rows after it cannot be told apart. Correct it, or save the file again from Excel.`,
     );
   }
-  return { place, lines: linesIn(data), separator };
+  const lines = linesIn(data);
+  return lines.length > 0
+    ? { place, lines, separator }
+    : refuse('is empty. Save it again, or move it out of the folder.');
 }

@@ -1,13 +1,18 @@
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import type { Findings } from '../Findings';
-import { SHEETS, SHEET_NAMES, type SheetName } from '../sheets/layout';
 import { countHeadings } from '../sheets/header';
+import {
+  HELP_SHEET,
+  SHEETS,
+  SHEET_NAMES,
+  type SheetName,
+} from '../sheets/layout';
 import { wordsIn } from '../values/names';
 import { readWithinLimit } from './bytes';
 import { readCsv } from './csv';
 import type { Grid } from './grid';
-import { readWorkbook } from './workbook';
+import { readWorkbook, type Tab } from './workbook';
 
 export interface Folder {
   path: string;
@@ -25,7 +30,7 @@ interface Source {
 
 /** Excel's lock files, and what Windows and macOS leave in a folder. */
 const LITTER = /^(~\$|\.|(thumbs\.db|desktop\.ini)$)/i;
-const PLAN = /\.(kml|kmz|geojson)$|(plan|map|site).*\.json$/i;
+const PLAN = /^(?!bundle|version\.|map-pack\.).*\.(kml|kmz|(geo)?json)$/i;
 const OTHER_SPREADSHEET = /\.(xls|xlsb|ods|numbers)$/i;
 
 /** The last telling word decides: "Event guide - Exhibitors 2027". */
@@ -37,24 +42,36 @@ function sheetNamedBy(name: string): SheetName | undefined {
     .at(-1);
 }
 
+/** The sheets that Exhibitors.xlsx is named for, when none is named itself. */
+function tabsNamedByFile(tabs: Tab[], fileName: string): Tab[] {
+  const sheet = sheetNamedBy(fileName);
+  if (!sheet || tabs.some(({ name }) => sheetNamedBy(name))) {
+    return [];
+  }
+  const counts = tabs.map((tab) =>
+    countHeadings(tab.lines(), SHEETS[sheet].columns),
+  );
+  const headed = tabs.filter((_, index) => counts[index] > 1);
+  return headed.length > 0 ? headed : tabs.slice(0, 1);
+}
+
 function workbookSources(path: string, findings: Findings): Source[] {
   const { base, name: fileName } = parse(path);
+  const placeOf = (tab: Tab): string => `${base}, sheet ${tab.name}`;
   const tabs = readWorkbook(readWithinLimit(path));
-  const shown = tabs.filter((tab) => !tab.hidden);
-  const namedByFile =
-    !shown.some((tab) => sheetNamedBy(tab.name)) &&
-    shown.find((tab) => tab.lines().length > 0);
-  return tabs.flatMap((tab) => {
-    const place = `${base}, sheet ${tab.name}`;
-    const name = tab === namedByFile ? fileName : tab.name;
-    if (tab.hidden) {
-      findings.note(place, 'is hidden, so it was not read.');
-    }
-    const idle =
-      !sheetNamedBy(name) && (name === 'Help' || !tab.lines().length);
-    return tab.hidden || idle
-      ? []
-      : { name, place, read: () => ({ place, lines: tab.lines() }) };
+  tabs
+    .filter((tab) => tab.hidden)
+    .forEach((tab) =>
+      findings.note(placeOf(tab), 'is hidden, so it was not read.'),
+    );
+  const shown = tabs.filter((tab) => !tab.hidden && tab.name !== HELP_SHEET);
+  const namedByFile = tabsNamedByFile(shown, fileName);
+  return shown.flatMap((tab) => {
+    const name = namedByFile.includes(tab) ? fileName : tab.name;
+    const place = placeOf(tab);
+    return sheetNamedBy(name) || !tab.isBlank
+      ? { name, place, read: () => ({ place, lines: tab.lines() }) }
+      : [];
   });
 }
 
@@ -98,7 +115,7 @@ function chooseSource(
   rivals.forEach(({ place }) =>
     findings.stop(
       place,
-      `could be the ${sheet} sheet, and so could ${chosen.place}. Remove the one that is out of date, or name the right one just "${sheet}".`,
+      `could be the ${sheet} sheet, and so could ${chosen.place}. Combine them, or remove the one that is out of date.`,
     ),
   );
   return chosen;

@@ -7,6 +7,7 @@ import { linesOf, textCell, type Cell, type Line } from './grid';
 export interface Tab {
   name: string;
   hidden: boolean;
+  isBlank: boolean;
   lines: () => Line[];
 }
 
@@ -79,6 +80,7 @@ export function readWorkbook(bytes: Uint8Array): Tab[] {
   return SheetNames.map((name, index) => ({
     name,
     hidden: Boolean(Workbook?.Sheets?.[index]?.Hidden),
+    isBlank: !Sheets[name]?.['!ref'],
     // The library leaves a damaged sheet out rather than throwing.
     lines: () => refusingAs(UNREADABLE, () => linesIn(Sheets[name], epoch)),
   }));

@@ -37,11 +37,7 @@ class Succession<T extends Identified> {
     drafts.forEach((draft) =>
       this.inherit(draft, unchanged.get(marksOf(draft.record))?.shift()),
     );
-    const signs = [
-      (a: T, b: T) => a.id === b.id,
-      ...this.rules.moves,
-      () => true,
-    ];
+    const signs = [(a: T, b: T) => a.id === b.id, ...this.rules.moves];
     signs.forEach((sign) => {
       const [now, before] = [this.unpaired(drafts), this.unclaimed(records)];
       now.forEach((draft) => {

@@ -50,12 +50,15 @@ export function familyWithId(id: string): string {
   return `id ${id}`;
 }
 
+/** The last sign: only one of the name is left on each side. */
+const always = (): boolean => true;
+
 export const EXHIBITOR_IDS: IdRules<Exhibitor> = {
   nameOf: ({ name }) => name,
   label: ({ name, siteNumber }) =>
     quote(name) + (siteNumber && ` (${siteNumber})`),
   marks: () => [],
-  moves: [],
+  moves: [always],
   traits: (exhibitor) => ({
     spots: sitesOf(exhibitor).map(
       ({ siteNumber, lat, lng }) => placeKey(siteNumber) || `${lat} ${lng}`,
@@ -73,14 +76,16 @@ export const ACTIVITY_IDS: IdRules<Activity> = {
     fingerprint([placeKey(locationName), hostExhibitorId]),
   ],
   moves: [
-    (a, b) => a.day === b.day && a.start === b.start && sameHost(a, b),
+    (a, b) => a.day === b.day && a.start === b.start && hostsAgree(a, b),
     (a, b) =>
       a.day === b.day &&
-      sameHost(a, b) &&
+      hostsAgree(a, b) &&
       Math.abs(sinceMidnight(a.start) - sinceMidnight(b.start)) <= HOUR,
     (a, b) => a.day === b.day && a.locationName === b.locationName,
-    (a, b) => a.day === b.day && sameHost(a, b),
-    (a, b) => a.start === b.start && sameHost(a, b),
+    (a, b) => a.day === b.day && hostsAgree(a, b),
+    (a, b) => a.start === b.start && hostsAgree(a, b),
+    hostsAgree,
+    (a, b) => a.day === b.day && a.start === b.start,
   ],
   traits: ({ day, start, locationName, description }) => ({
     spots: [`${day} ${start} ${placeKey(locationName)}`],
@@ -89,8 +94,9 @@ export const ACTIVITY_IDS: IdRules<Activity> = {
 };
 
 /** Two firms can each hold a "Baler demo". */
-function sameHost(a: Activity, b: Activity): boolean {
-  return (a.hostExhibitorId ?? null) === (b.hostExhibitorId ?? null);
+function hostsAgree(a: Activity, b: Activity): boolean {
+  const [one, other] = [a.hostExhibitorId, b.hostExhibitorId];
+  return !one || !other || one === other;
 }
 
 export const FACILITY_IDS: IdRules<Facility> = {
@@ -100,12 +106,15 @@ export const FACILITY_IDS: IdRules<Facility> = {
     fingerprint([type, lat, lng]),
     fingerprint([note, accessible]),
   ],
-  moves: [(a, b) => a.type === b.type && a.lat === b.lat && a.lng === b.lng],
+  moves: [
+    (a, b) => a.type === b.type && a.lat === b.lat && a.lng === b.lng,
+    always,
+  ],
 };
 
 export const NOTICE_IDS: IdRules<Notice> = {
   nameOf: ({ title }) => title,
   label: ({ title }) => quote(title),
   marks: ({ body }) => [fingerprint(body)],
-  moves: [],
+  moves: [always],
 };

@@ -4,7 +4,7 @@ import { groupInto, lazy } from '../../src/domain/collections';
 import { metresBetween, type LatLng } from '../../src/domain/geo';
 import { sitesCoveredBy } from '../../src/domain/search/siteNumbers';
 import { sortByName } from '../../src/domain/text';
-import { placeKey, suggester, wordsIn } from '../values/names';
+import { isSiteNumber, placeKey, suggester, wordsIn } from '../values/names';
 import { PlanIndex, SAME_PLACE_METRES } from './PlanIndex';
 import { NOWHERE } from './positions';
 
@@ -179,15 +179,12 @@ export class Gazetteer {
 
   /** "Main Arena (north end)", or "Mulga Ag, site C 12", where the site leads. */
   private inParts(text: string): Match {
-    const [lead, ...rest] = text.split(/ ?[,()] ?| [-–] /).filter(Boolean);
-    const site = rest.find(
-      (part) =>
-        /^site /i.test(part) ||
-        (/^[a-z]+ ?\d+$/i.test(part) && /\D/.test(placeKey(part))),
-    );
-    const part = [site, lead].find(
-      (it) =>
-        it && rest.length > 0 && this.named(placeKey(it)).places.length > 0,
+    const [lead = '', ...rest] = text.split(/ ?[,()] ?| [-–] /).filter(Boolean);
+    const site = rest.find(isSiteNumber);
+    const choices =
+      rest.length === 0 || (site && isSiteNumber(lead)) ? [] : [site, lead];
+    const part = choices.find(
+      (it) => it && this.named(placeKey(it)).places.length > 0,
     );
     return part
       ? { remark: `was placed at ${part}`, ...this.named(placeKey(part)) }

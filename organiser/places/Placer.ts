@@ -8,7 +8,7 @@ import { parseSite } from '../values/words';
 import type { Gazetteer, Match } from './Gazetteer';
 import { NOWHERE, type Positions } from './positions';
 
-type SitedRow = Row<PositionHeading | 'Name' | 'Site'>;
+export type SitedRow = Row<PositionHeading | 'Name' | 'Site'>;
 
 /** Gives each row its position, or reports why it has none. */
 export class Placer {
@@ -33,7 +33,7 @@ export class Placer {
   facility(row: SitedRow): LatLng[] {
     const site = row.read('Site', parseSite) ?? '';
     const name = !this.positions.has(row) && /^every (.+)/i.exec(site)?.[1];
-    const places = name ? this.gazetteer.plan.placesAt(placeKey(name)) : [];
+    const places = name ? this.gazetteer.plan.everyPlaceAt(placeKey(name)) : [];
     return places.length > 0 ? places : [this.bySite(row, site, true)];
   }
 

@@ -20,7 +20,10 @@ function areaOf(box: Bounds): number {
 }
 
 /** An outline, its copy and the pin that labels it make one place. */
-function distinctPlaces(shapes: SitePlanFeature[]): LatLng[] {
+function distinctPlaces(
+  shapes: SitePlanFeature[],
+  metresApart: number,
+): LatLng[] {
   const outlined = shapes
     .map((shape) => ({ shape, box: boundsAround(cornersOf(shape)) }))
     .sort((a, b) => areaOf(b.box) - areaOf(a.box));
@@ -32,7 +35,7 @@ function distinctPlaces(shapes: SitePlanFeature[]): LatLng[] {
     if (!places.some(({ reach }) => isInside({ lat, lng }, reach))) {
       places.push({
         at: { lat, lng },
-        reach: padBounds(box, SAME_PLACE_METRES),
+        reach: padBounds(box, metresApart),
       });
     }
   });
@@ -55,14 +58,21 @@ export class PlanIndex {
   placesAt(key: string): LatLng[] {
     const places =
       this.found.get(key) ??
-      distinctPlaces((this.named.get(key) ?? []).map(({ shape }) => shape));
+      distinctPlaces(this.shapesAt(key), SAME_PLACE_METRES);
     this.found.set(key, places);
     return places;
   }
 
+  /** Like `placesAt`, but shapes that stand side by side each count. */
+  everyPlaceAt(key: string): LatLng[] {
+    return distinctPlaces(this.shapesAt(key), 0);
+  }
+
   isBuilding(key: string): boolean {
-    return (this.named.get(key) ?? []).some(
-      ({ shape }) => shape.properties.kind === 'building',
-    );
+    return this.shapesAt(key).some((it) => it.properties.kind === 'building');
+  }
+
+  private shapesAt(key: string): SitePlanFeature[] {
+    return (this.named.get(key) ?? []).map(({ shape }) => shape);
   }
 }

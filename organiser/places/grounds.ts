@@ -97,22 +97,21 @@ export function boundsAround(points: LatLng[]): Bounds {
 }
 
 /** Rounded outwards: wider bounds make every phone fetch its map again. */
-export function extentOf(points: LatLng[]): {
-  mapBounds: Bounds;
-  siteCentre: LatLng;
-} {
+export function mapBoundsAround(points: LatLng[]): Bounds {
   const box = padBounds(boundsAround(points), MAP_MARGIN_METRES);
   const down = (degrees: number): number => Math.floor(degrees * 1000) / 1000;
   return {
-    mapBounds: {
-      minLat: down(box.minLat),
-      minLng: down(box.minLng),
-      maxLat: -down(-box.maxLat),
-      maxLng: -down(-box.maxLng),
-    },
-    siteCentre: {
-      lat: roundDegrees((box.minLat + box.maxLat) / 2),
-      lng: roundDegrees((box.minLng + box.maxLng) / 2),
-    },
+    minLat: down(box.minLat),
+    minLng: down(box.minLng),
+    maxLat: -down(-box.maxLat),
+    maxLng: -down(-box.maxLng),
+  };
+}
+
+export function middleOf(points: LatLng[]): LatLng {
+  const box = boundsAround(points);
+  return {
+    lat: roundDegrees((box.minLat + box.maxLat) / 2),
+    lng: roundDegrees((box.minLng + box.maxLng) / 2),
   };
 }

@@ -21,7 +21,7 @@ export function readGeoJson(bytes: Uint8Array): Placemark[] {
     json = JSON.parse(text);
   } catch (error) {
     refuse(
-      `is not complete JSON (${(error as Error).message}). Export it again.`,
+      `is not complete JSON (${(error as Error).message.replace(/\s+/g, ' ')}). Export it again.`,
     );
   }
   return (

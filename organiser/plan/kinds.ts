@@ -3,7 +3,7 @@ import {
   type SitePlanFeature,
   type SitePlanKind,
 } from '../../src/domain/bundle/sitePlan';
-import { wordsIn } from '../values/names';
+import { isSiteNumber, wordsIn } from '../values/names';
 
 type Form = 'Point' | 'LineString' | 'Polygon';
 
@@ -34,9 +34,6 @@ const UNLESS_SAID: Record<Form, SitePlanKind> = {
   Polygon: 'other',
 };
 
-const SITE_NUMBER =
-  /^((site|stand|booth|stall|lot) )?([a-z]{1,2} ?){0,2}\d+[a-z]?( [a-z]{0,2}\d+)?$/;
-
 /**
  * What a shape is: what its own `kind` says, or else its name, or else the
  * folders that it is in. "A12" is a site even in a folder named "Block A".
@@ -51,7 +48,7 @@ export function kindOf(
     clues.name,
     ...clues.folders,
   ].map((text) => wordsIn(text).join(' '));
-  const numbered = form !== 'LineString' && SITE_NUMBER.test(name);
+  const numbered = form !== 'LineString' && isSiteNumber(name);
   const said = [kind, name, ...folders]
     .flatMap((words) =>
       Object.entries(KIND_WORDS[form]).filter(([, it]) => it.test(words)),

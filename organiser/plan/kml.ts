@@ -38,7 +38,8 @@ export function readKml(bytes: Uint8Array): Placemark[] {
       text,
       'text/xml',
     );
-    for (const list of document.getElementsByTagName('coordinates')) {
+    // A copy, since the live list would be searched for again after each edit.
+    for (const list of [...document.getElementsByTagName('coordinates')]) {
       // Google Earth allows "147.0, -35.1", which the converter would drop.
       list.textContent = (list.textContent ?? '').replace(/,\s+/g, ',');
     }

@@ -23,6 +23,10 @@ export interface Plan {
   shapes: SitePlanFeature[];
 }
 
+/** What Google Earth, My Maps, QGIS and GPS loggers call a nameless shape. */
+const UNNAMED =
+  /^(untitled( \w+)?|(point|line|polygon) \d+|null|\d{4}-\d\d-\d\d[ T][\d:]+Z?)$/i;
+
 const geometrySchema = sitePlanSchema.shape.features.element.shape.geometry;
 
 export function cornersOf({ geometry }: SitePlanFeature): LatLng[] {
@@ -85,8 +89,7 @@ function property({ properties }: Placemark, ...names: string[]): string {
 
 function nameOf(placemark: Placemark): string {
   const name = property(placemark, 'name', 'site', 'label', 'title');
-  // What Google Earth and Google My Maps call a shape until it is named.
-  return /^(untitled( \w+)?|(point|line|polygon) \d+)$/i.test(name) ? '' : name;
+  return UNNAMED.test(name) ? '' : name;
 }
 
 function shapesOf(placemark: Placemark): SitePlanFeature[] {

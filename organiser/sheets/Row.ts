@@ -2,11 +2,9 @@ import type { Cell, Line } from '../files/grid';
 import type { Findings } from '../Findings';
 import { quote } from '../report';
 import { UserError } from '../userError';
-import type { Columns } from './layout';
 
 /** What the rows of one sheet share. */
 export interface Table {
-  columns: Columns;
   positions: Map<string, number[]>;
   findings: Findings;
   /** Names a row, or one cell of it. */
@@ -95,10 +93,10 @@ export class Row<Heading extends string> {
   }
 
   private filled(heading: Heading): { cell: Cell; position: number }[] {
-    const { positions, columns } = this.table;
-    return (positions.get(heading) ?? []).flatMap((position) => {
+    const isName = heading === 'Name' || heading === 'Title';
+    return (this.table.positions.get(heading) ?? []).flatMap((position) => {
       const cell = this.line.cells[position];
-      return cell && (columns[heading].required || !NOTHING.test(cell.text))
+      return cell && (isName || !NOTHING.test(cell.text))
         ? { cell, position }
         : [];
     });

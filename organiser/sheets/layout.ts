@@ -12,8 +12,8 @@ export interface Column {
 export type Columns<Heading extends string = string> = Record<Heading, Column>;
 
 const POSITION = {
-  Latitude: { also: 'lat, gps lat, gps latitude' },
-  Longitude: { also: 'lng, lon, long, gps long, gps longitude' },
+  Latitude: { also: 'lat, lattitude, gps lat, gps latitude' },
+  Longitude: { also: 'lng, lon, long, longtitude, gps long, gps longitude' },
   Coordinates: {
     also: 'gps, gps coordinates, coords, lat long, lat lng, lat lon, latitude longitude',
   },
@@ -52,7 +52,7 @@ const Exhibitors = {
   },
   Categories: {
     several: true,
-    also: 'category, product category, product categories',
+    also: 'category, catagory, catagories, product category, product categories',
     orElse: 'industry, sector',
   },
   Description: {
@@ -149,3 +149,6 @@ export type HeadingOf<Sheet extends SheetName> = string &
 export type PositionHeading = keyof typeof POSITION;
 
 export const SHEET_NAMES = Object.keys(SHEETS) as SheetName[];
+
+/** The template's sheet of instructions, which a build passes over. */
+export const HELP_SHEET = 'Help';

@@ -59,7 +59,7 @@ function openTable(
       sound = false;
       findings.stop(
         place,
-        `has no ${noun} named ${name}. Add it, or rename the ${noun} that holds it.`,
+        `has no ${noun} named ${name}. Add it, or correct its name.`,
       );
     } else if (second !== undefined && !several) {
       sound = false;
@@ -71,7 +71,7 @@ function openTable(
   });
   const body = lines.slice(index + 1);
   return sound
-    ? { columns, positions: found, findings, placeOf, header, body }
+    ? { positions: found, findings, placeOf, header, body }
     : undefined;
 }
 
@@ -81,6 +81,15 @@ function isRecord(line: Line, table: OpenTable, separator?: string): boolean {
   const [first, ...others] = line.cells.flatMap((cell) => cell?.text ?? []);
   if (TOTAL.test(first) && others.every((text) => /^[-$\d.,]+$/.test(text))) {
     findings.note(placeOf(line), 'is a total, so it was left out.');
+    return false;
+  }
+  // A name alone will do, if the site plan has a shape of that name.
+  const [nameAt = -1] = table.positions.get('Name') ?? [];
+  if (others.length === 0 && !line.cells[nameAt]) {
+    findings.stop(
+      placeOf(line),
+      `has nothing but ${quote(first)}. Fill in the rest of the row, or delete it if it is a heading or a remark.`,
+    );
     return false;
   }
   if (separator && line.cells.slice(header.cells.length).some(Boolean)) {
@@ -129,8 +138,9 @@ export function readSettings<Heading extends string>(
   if (!table) {
     return undefined;
   }
-  const values = table.body.find(({ cells }) =>
-    cells.some((cell) => /^value$/i.test(cell?.text ?? '')),
+  const values = sideways.find(
+    ({ cells }) =>
+      down >= across && cells.some((cell) => /^value$/i.test(cell?.text ?? '')),
   ) ??
     table.body[0] ?? { number: table.header.number + 1, cells: [] };
   noteUnused({ ...table, body: [values] }, grid.place, 'setting');

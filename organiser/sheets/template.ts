@@ -1,7 +1,11 @@
-import writeExcelFile, { type Cell, type Sheet } from 'write-excel-file/node';
+import writeExcelFile, {
+  type Cell,
+  type Sheet,
+} from 'write-excel-file/universal-single-thread';
 import { DEFAULT_MAP_PACK_FILE as MAP } from '../../src/domain/bundle/hostFiles';
 import { FACILITY_LABELS } from '../../src/domain/facilityTypes';
 import {
+  HELP_SHEET,
   SHEETS,
   SHEET_NAMES,
   type Columns,
@@ -85,7 +89,7 @@ function headerRow(headings: string[]): Cell[] {
   }));
 }
 
-function blankSheet(sheet: SheetName): Sheet<Buffer> {
+function blankSheet(sheet: SheetName): Sheet<never> {
   const headings = Object.keys(HELP[sheet]);
   if (sheet === 'Event') {
     return {
@@ -114,7 +118,7 @@ function blankSheet(sheet: SheetName): Sheet<Buffer> {
   };
 }
 
-function helpSheet(): Sheet<Buffer> {
+function helpSheet(): Sheet<never> {
   const rows = SHEET_NAMES.flatMap((sheet) =>
     Object.entries(HELP[sheet]).map(([heading, help]) => [
       sheet,
@@ -126,7 +130,7 @@ function helpSheet(): Sheet<Buffer> {
     ]),
   );
   return {
-    sheet: 'Help',
+    sheet: HELP_SHEET,
     stickyRowsCount: 1,
     columns: [12, 14, 10, 100].map((width) => ({ width })),
     data: [headerRow(['Sheet', 'Column', 'Use', 'What to write']), ...rows],
@@ -134,9 +138,7 @@ function helpSheet(): Sheet<Buffer> {
 }
 
 /** It has no example rows, since one left in would be published. */
-export function templateWorkbook(): Promise<Buffer> {
-  return writeExcelFile([
-    ...SHEET_NAMES.map(blankSheet),
-    helpSheet(),
-  ]).toBuffer();
+export async function templateWorkbook(): Promise<Buffer> {
+  const sheets = [...SHEET_NAMES.map(blankSheet), helpSheet()];
+  return Buffer.from(await writeExcelFile(sheets).toArrayBuffer());
 }

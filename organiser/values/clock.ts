@@ -7,6 +7,8 @@ export interface Clock {
   minutes: number;
   /** `said`: "2pm", "noon". `24h`: "14:00", "02:00". `bare`: "2:00". */
   style: 'said' | '24h' | 'bare';
+  /** Whether it was "noon" or "midnight", which nobody mixes up. */
+  named?: boolean;
 }
 
 const CLOCK =
@@ -23,7 +25,11 @@ function minutesFromTenths(hour: number, tenths: string): number {
 export function readClock(text: string): Clock | null {
   const named = /^(?:12(?:[:.]00)? ?)?(noon|midday|midnight)$/.exec(text)?.[1];
   if (named) {
-    return { minutes: named === 'midnight' ? 0 : HALF_DAY, style: 'said' };
+    return {
+      minutes: named === 'midnight' ? 0 : HALF_DAY,
+      style: 'said',
+      named: true,
+    };
   }
   const parts = CLOCK.exec(text)?.groups;
   if (!parts) {

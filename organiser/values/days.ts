@@ -3,7 +3,8 @@ import { refuse } from '../userError';
 import { fitsDate, readDayClue, type DayClue } from './dates';
 
 const EVERY_DAY = /^(daily|(every|each) ?day|all|(all( \w+)?|both) days)$/;
-const LIST_MARK = /[,;&+\n]|\band\b|(?<=[a-z]) ?\/ ?(?=[a-z])/;
+const LIST_MARK =
+  /[,;&+\n]|\band\b|(?<=[a-z]) ?\/ ?(?=[a-z])|(?<=[a-z]{3})(?<!and) (?=sun|mon|tue|wed|thu|fri|sat)/;
 const RANGE_MARK = /-|\bto\b/;
 const MONTH =
   /\b(jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)|\d(st|nd|rd|th|\/)/;

@@ -9,8 +9,7 @@ const MAX_SUGGESTIONS = 100;
 /** Folded words. Symbols count as letters, so "A+ Hay" is not "A Hay". */
 export function wordsIn(text: string): string[] {
   return (
-    foldText(text)
-      .replace(/['‘’`´]/g, '')
+    foldText(text.replace(/['‘’`´™®]/g, '').normalize('NFKC'))
       .replace(/&/g, ' and ')
       .match(/[^\s\p{P}]+/gu) ?? []
   );
@@ -38,6 +37,14 @@ export function placeKey(name: string): string {
       '',
     ),
   );
+}
+
+const SITE_NUMBER =
+  /^((site|stand|booth|stall|lot) )?([a-z]{1,2} ?){0,2}\d+[a-z]?( [a-z]{0,2}\d+)?$/;
+
+/** Whether text reads like "212", "C 12a", "Site M12-14" or "AA-BB/09". */
+export function isSiteNumber(text: string): boolean {
+  return SITE_NUMBER.test(wordsIn(text).join(' '));
 }
 
 export function fingerprint(value: unknown): string {

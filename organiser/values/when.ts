@@ -21,7 +21,8 @@ const ALL_DAY: Slot = {
 };
 
 const LONGEST = 200;
-const WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const WITH_OFFSET =
+  /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.]+(Z|(\+|(?<=:\d\d:[\d.]+)-)\d\d:\d\d)$/;
 const NOT_A_TIME =
   'is not a time. Write it as 2pm, 2:30 pm, 14:30, 10-11am, 11am & 2pm or All day.';
 
@@ -69,8 +70,7 @@ function cutsOf(text: string): { days: string; slots: Slot[] }[] {
 
 /** The cell in lower case, on the event's clock, with plain dashes. */
 function plainly(value: string, calendar: EventCalendar): string {
-  const instant =
-    WITH_OFFSET.test(value) && value.includes('T') && Date.parse(value);
+  const instant = WITH_OFFSET.test(value) && Date.parse(value);
   const wall = instant && calendar.wallTimeAt(instant);
   return (wall ? `${wall.date} ${wall.time}` : withoutSerial(value))
     .toLowerCase()
@@ -98,7 +98,9 @@ export function parseWhen(
     try {
       return { days: parseDays(cut.days), slots: cut.slots };
     } catch (error) {
-      refusal ??= readDayClue(cut.days) ? error : undefined;
+      const meantAsDay =
+        readDayClue(cut.days) || /^\d+\/\d+\S*$/.test(cut.days);
+      refusal ??= meantAsDay ? error : undefined;
     }
   }
   throw refusal ?? new UserError(NOT_A_TIME);

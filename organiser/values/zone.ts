@@ -13,8 +13,8 @@ const EVERYDAY_NAMES = {
 };
 
 function zonesCalled(value: string): string[] {
-  const key = nameKey(value).replace(
-    /^australian|(standard|daylight)?time$/g,
+  const key = nameKey(value.replace(/(?<=.)\(.*/, '')).replace(
+    /^australian?|(standard|daylight)?time$/g,
     '',
   );
   const everyday = Object.entries(EVERYDAY_NAMES)
