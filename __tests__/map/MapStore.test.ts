@@ -1,4 +1,6 @@
 import { autorun, runInAction } from 'mobx';
+import { metresBetween } from '../../src/domain/geo';
+import { metresPerPoint } from '../../src/map/camera';
 import {
   CENTRE,
   activity,
@@ -128,7 +130,14 @@ describe('Show on map', () => {
     map.focusOn({ on: 'category', id: 'tractors' });
 
     expect(shown(map)).toEqual(['exhibitor boree', 'exhibitor boree']);
-    expect(map.camera.request.centre.lng).toBeCloseTo(at(200, 0).lng, 8);
+    const { centre, zoom } = map.camera.request;
+    const [left, right] = [CENTRE, yard].map(
+      (site) =>
+        map.camera.frame.width / 2 -
+        metresBetween(site, centre) / metresPerPoint(zoom, centre.lat),
+    );
+    // The buttons are down the right-hand edge.
+    expect([left, right].map(Math.round)).toEqual([18, 70]);
     map.clearFocus();
     expect(map.pins).toHaveLength(4);
   });

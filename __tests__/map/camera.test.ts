@@ -82,11 +82,12 @@ describe('the Map tab', () => {
     expect(camera.request.serial).toBe(fitted.serial);
   });
 
-  test('opens no further out than lanes can be read', () => {
+  test('opens a large site among its stands, where lanes can be read', () => {
     const wide = [...exhibitors, exhibitor('far', at(0, 1100))];
-    expect(mapOf({ exhibitors: wide }).map.camera.request.zoom).toBe(
-      ZOOMS.lanes,
-    );
+    expect(mapOf({ exhibitors: wide }).map.camera.request).toMatchObject({
+      centre: CENTRE,
+      zoom: ZOOMS.lanes,
+    });
   });
 
   test('goes to the same place twice running', () => {

@@ -112,6 +112,21 @@ test('an L-shaped car park is named once, inside itself', () => {
   expect(metresBetween({ lat, lng }, at(10, 100))).toBeLessThan(0.1);
 });
 
+test('a shape drawn twice is named once, and a name used again can wait', () => {
+  const block = (east) =>
+    polygon('block', 'A', [
+      [east, 0],
+      [east + 50, 0],
+      [east + 50, 30],
+      [east, 30],
+    ]);
+  const { planLabels } = planSources(planOf(block(0), block(0), block(60)));
+  expect(propertiesIn(planLabels).map(({ repeat }) => repeat)).toEqual([
+    false,
+    true,
+  ]);
+});
+
 test('shapes with no area have no label, and do no harm', () => {
   const hollow = [[], [[]], [[[147, -35.1]]]].map((coordinates) => ({
     ...arena,

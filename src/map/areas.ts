@@ -33,7 +33,7 @@ function stretchesAt(
     );
 }
 
-interface Middle extends LatLng {
+export interface Middle extends LatLng {
   /** The size of the area, roughly, in square degrees. */
   room: number;
 }

@@ -31,6 +31,7 @@ export const ZOOMS = {
 
 const METRES_PER_POINT_AT_ZOOM_0 = 40_075_017 / 512;
 const FRAME_MARGIN = 18;
+const BUTTON_GUTTER = 52;
 const SMALLEST_FRAME = { width: 320, height: 320 };
 
 /** How far a pin keeps from a sheet, so that its label shows too. */
@@ -78,13 +79,38 @@ export function viewpointOver(
   return { centre: { lat, lng }, zoom: Math.min(zoom, maxZoom) };
 }
 
-/** All of the stands, or the middle of a site too large to be read whole. */
+function median(values: number[]): number {
+  return values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
+/** All of the stands, or the thick of a site too large to be read whole. */
 export function openingViewpoint(
   stands: readonly LatLng[],
   frame: Frame,
 ): Viewpoint {
-  const { centre, zoom } = viewpointOver(stands, frame, ZOOMS.surroundings);
-  return { centre, zoom: Math.max(zoom, ZOOMS.lanes) };
+  const whole = viewpointOver(stands, frame, ZOOMS.surroundings);
+  if (whole.zoom >= ZOOMS.lanes) {
+    return whole;
+  }
+  const lat = median(stands.map((stand) => stand.lat));
+  const lng = median(stands.map((stand) => stand.lng));
+  return { centre: { lat, lng }, zoom: ZOOMS.lanes };
+}
+
+/** As `viewpointOver`, keeping several points out from under the buttons. */
+export function viewpointBesideButtons(
+  points: readonly LatLng[],
+  { width, height }: Frame,
+  maxZoom: number,
+): Viewpoint {
+  const gutter = points.length > 1 ? BUTTON_GUTTER : 0;
+  const { centre, zoom } = viewpointOver(
+    points,
+    { width: width - gutter, height },
+    maxZoom,
+  );
+  const east = (gutter / 2) * metresPerPoint(zoom, centre.lat);
+  return { centre: offsetBy(centre, east, 0), zoom };
 }
 
 /** Keeps the camera over the offline pack, and any points beyond it. */

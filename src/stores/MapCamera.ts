@@ -2,8 +2,8 @@ import type { LatLng } from '../domain/geo';
 import type { Guide } from '../domain/Guide';
 import {
   openingViewpoint,
+  viewpointBesideButtons,
   viewpointClearOf,
-  viewpointOver,
   type Frame,
 } from '../map/camera';
 import type { CameraRequest, Viewpoint } from '../map/mapView';
@@ -35,7 +35,7 @@ export class MapCamera {
   get request(): CameraRequest {
     const { aim, frame, serial, animated } = this;
     const viewpoint = aim
-      ? viewpointOver(aim.points, frame, aim.maxZoom)
+      ? viewpointBesideButtons(aim.points, frame, aim.maxZoom)
       : openingViewpoint(this.site.guide.content.exhibitors, frame);
     return { ...viewpoint, serial, animated };
   }

@@ -67,6 +67,10 @@ export class MapContent {
     return this.once.markers();
   }
 
+  get planNames(): Set<string> {
+    return this.once.planNames();
+  }
+
   get spotMarkers(): Marker[] {
     return gatherMarkers(this.stores.spots.all.map(pinOfSpot));
   }
@@ -97,7 +101,7 @@ export class MapContent {
   }
 
   sourcesOf(markers: readonly Marker[], picked: boolean): Labelled<'pins'> {
-    return pinSources(markers, { planNames: this.once.planNames(), picked });
+    return pinSources(markers, { planNames: this.planNames, picked });
   }
 
   private get spotSources(): Labelled<'spots'> {

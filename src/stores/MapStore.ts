@@ -2,11 +2,11 @@ import { compareShallow, computed } from 'mobx';
 import { indexById } from '../domain/collections';
 import type { LatLng } from '../domain/geo';
 import { findPlace, type Place, type PlaceRef } from '../domain/places';
+import { foldText } from '../domain/text';
 import { ZOOMS } from '../map/camera';
 import type { MapSources } from '../map/description';
 import {
   gatherMarkers,
-  hostAmong,
   pinnedAs,
   refOf,
   sharesSpot,
@@ -194,12 +194,13 @@ export class MapStore {
   }
 
   private get selectionSources(): Labelled<'selection'> {
-    const { highlight, listed } = this;
-    // A venue keeps the label that it has already.
-    const isVenue = listed.length > 0 && !hostAmong(listed);
-    return selectionSources(
-      highlight && isVenue ? { ...highlight, name: '' } : highlight,
-    );
+    const { highlight, listed, content } = this;
+    // A venue keeps the label that the plan gives it.
+    return highlight &&
+      listed.length > 0 &&
+      content.planNames.has(foldText(highlight.name))
+      ? selectionSources({ ...highlight, name: '' })
+      : selectionSources(highlight);
   }
 
   /** A plain function, since it is asked about every pin. */

@@ -73,6 +73,8 @@ export function dotLayer({ scheme }: MapLook): MapLayer {
     exhibitor,
     other,
   ];
+  const ifFaint = (faint: number, plain: number): Expression =>
+    ifExhibitor(['case', ['get', 'sparse'], plain, faint], plain);
   return {
     id: 'pins-dots',
     type: 'circle',
@@ -80,14 +82,14 @@ export function dotLayer({ scheme }: MapLook): MapLayer {
     paint: {
       'circle-radius': byZoom(
         14,
-        ifExhibitor(0.7, 1.5),
+        ifFaint(0.7, 2),
         16,
-        ifExhibitor(2.2, 3.5),
+        ifFaint(2.2, 3.5),
         18,
         DOT_SIZE / 2,
       ),
       'circle-color': ifExhibitor(palettes[scheme].gumDeep, ['get', 'colour']),
-      'circle-opacity': byZoom(14.5, ifExhibitor(0.5, 1), 16, 1),
+      'circle-opacity': byZoom(14.5, ifFaint(0.5, 1), 16, 1),
       'circle-stroke-color': palettes.light.paper,
       'circle-stroke-width': ifExhibitor(0, 0.75),
     },
@@ -160,7 +162,10 @@ export function pinLabelLayers(look: MapLook): MapLayer[] {
       source,
       minzoom: ZOOMS.lanes,
       filter: ['all', is('form', 'icon'), isVenue],
-      layout: under(look, PIN_SIZE),
+      layout: {
+        ...under(look, PIN_SIZE),
+        'symbol-sort-key': ['-', 0, ['get', 'count']],
+      },
     }),
   ];
 }

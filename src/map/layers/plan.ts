@@ -82,7 +82,16 @@ function laneLayer(id: string, colour: string, casing: number): MapLayer {
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: {
       'line-color': colour,
-      'line-width': toScale(14, 1.6 + casing / 2, 20, 110 + casing),
+      'line-width': toScale(
+        14,
+        1.6 + casing / 2,
+        16,
+        7 + casing,
+        18,
+        28 + casing,
+        20,
+        112 + casing,
+      ),
     },
   };
 }
@@ -155,7 +164,7 @@ export function planLabelLayers(look: MapLook): Record<PlanLabel, MapLayer> {
   };
   return {
     landmarks: names('landmark', {
-      filter: atPoints('building', 'arena', 'parking', 'label'),
+      filter: atPoints('building', 'arena', 'parking'),
       layout: { ...besideAnyPin, 'text-size': growing(16, 18, 16) },
     }),
     lanes: names('lane', {
@@ -178,8 +187,15 @@ export function planLabelLayers(look: MapLook): Record<PlanLabel, MapLayer> {
       filter: [...atPoints('block'), ['get', 'repeat']],
     }),
     minor: names('minor', {
-      filter: atPoints('other', 'water', 'lane'),
-      layout: besideAnyPin,
+      filter: [
+        ...atPoints('label', 'other', 'water', 'lane'),
+        ['any', ['!', ['get', 'repeat']], ['>=', ['zoom'], ZOOMS.icons]],
+      ],
+      layout: {
+        ...besideAnyPin,
+        'text-variable-anchor': ['center', 'top'],
+        'text-padding': byZoom(15, 6, 16, 1),
+      },
     }),
   };
 }

@@ -6,7 +6,7 @@ import { venueAt } from '../areas';
 import { ZOOMS, metresPerPoint } from '../camera';
 import type { MapSource } from '../mapView';
 import { formOf, hostAmong, type Marker, type Pin } from '../markers';
-import { PIN_LOOKS, PRECEDENCE, type PinSymbol } from '../pinLooks';
+import { PIN_LOOKS, PRECEDENCE } from '../pinLooks';
 import { labelText, pointAt, sourceOf } from './points';
 
 // Text has sources of its own throughout: Mapbox draws nothing of a source
@@ -15,6 +15,9 @@ export type Labelled<Name extends string> = Record<
   Name | `${Name}Labels`,
   MapSource
 >;
+
+/** With this many markers, full-sized dots would blot out the plan far out. */
+const DENSE_FROM = 250;
 
 function rankOf({ pins }: Marker): number {
   return pins.reduce(
@@ -34,6 +37,7 @@ export function pinSources(
   markers: readonly Marker[],
   { planNames, picked }: PinOptions,
 ): Labelled<'pins'> {
+  const sparse = markers.length < DENSE_FROM;
   const sources = { pins: sourceOf([]), pinsLabels: sourceOf([]) };
   markers.forEach((marker) => {
     const [{ kind, name, siteNumber = '' }] = marker.pins;
@@ -46,7 +50,7 @@ export function pinSources(
     const isNamed =
       !isCrowd && (kind === 'exhibitor' || !planNames.has(foldText(name)));
     sources.pins.data.features.push(
-      pointAt(marker, { form, kind, count, rank, image, colour }),
+      pointAt(marker, { form, kind, count, rank, image, colour, sparse }),
     );
     sources.pinsLabels.data.features.push(
       pointAt(marker, {

@@ -1,8 +1,7 @@
 import type { Feature } from 'geojson';
 import type { SitePlan, SitePlanFeature } from '../../domain/bundle/sitePlan';
-import { groupInto } from '../../domain/collections';
 import { foldText } from '../../domain/text';
-import { middleOf, polygonsOf } from '../areas';
+import { middleOf, polygonsOf, type Middle } from '../areas';
 import type { MapSource } from '../mapView';
 import { labelText, pointAt, sourceOf } from './points';
 
@@ -15,25 +14,6 @@ const WHOLE_WORLD = [
   [-180, 85],
   [-180, -85],
 ];
-
-/** A map library would repeat an area's name in every tile that it touches. */
-function labelsOf(
-  { geometry, properties }: SitePlanFeature,
-  repeat: boolean,
-): Feature[] {
-  const label = {
-    repeat,
-    kind: properties.kind,
-    name: labelText(properties.name ?? ''),
-  };
-  const polygons = polygonsOf(geometry);
-  if (polygons.length === 0) {
-    return [{ type: 'Feature', geometry, properties: { ...label, rank: 0 } }];
-  }
-  const middle = middleOf(polygons);
-  // Larger areas are named first.
-  return middle ? [pointAt(middle, { ...label, rank: -middle.room })] : [];
-}
 
 /** A site is numbered by its exhibitor's pin, and a boundary needs no name. */
 function labelled(plan: SitePlan | null): SitePlanFeature[] {
@@ -50,14 +30,42 @@ export function namesOnPlan(plan: SitePlan | null): Set<string> {
   );
 }
 
-/** A row of blocks may share one letter, which far out is written only once. */
+/** A map library would repeat an area's name in every tile that it touches. */
+function labelPointOf({ geometry }: SitePlanFeature): Middle | undefined {
+  if (geometry.type === 'Point') {
+    const [lng, lat] = geometry.coordinates;
+    return { lat, lng, room: 0 };
+  }
+  return middleOf(polygonsOf(geometry));
+}
+
+/**
+ * Larger areas rank first. A name that is used again, such as the letter of a
+ * row of blocks, is a `repeat`; a shape that was drawn twice is named once.
+ */
 function labelsOn(plan: SitePlan | null): Feature[] {
-  const byName = groupInto(labelled(plan), ({ properties }) => [
-    `${properties.kind} ${properties.name}`,
-  ]);
-  return [...byName.values()].flatMap((namesakes) =>
-    namesakes.flatMap((feature, index) => labelsOf(feature, index > 0)),
-  );
+  const seen = new Set<string>();
+  const isNew = (key: string): boolean =>
+    !seen.has(key) && Boolean(seen.add(key));
+  return labelled(plan).flatMap((feature): Feature | [] => {
+    const { geometry, properties } = feature;
+    const name = labelText(properties.name ?? '');
+    const label = {
+      kind: properties.kind,
+      name,
+      repeat: !isNew(name),
+      rank: 0,
+    };
+    const point = labelPointOf(feature);
+    if (point) {
+      return isNew(`${name} ${point.lat.toFixed(4)} ${point.lng.toFixed(4)}`)
+        ? pointAt(point, { ...label, rank: -point.room })
+        : [];
+    }
+    return polygonsOf(geometry).length > 0
+      ? []
+      : { ...feature, properties: label };
+  });
 }
 
 export function planSources(plan: SitePlan | null): PlanSources {
