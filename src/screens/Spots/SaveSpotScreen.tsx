@@ -15,6 +15,7 @@ import type { LatLng } from '../../domain/geo';
 import { CAR_ID } from '../../domain/places';
 import { useLivePosition } from '../../hooks/useLivePosition';
 import { useGuide, useServices, useSpots } from '../../hooks/useStores';
+import { useWhileInFront } from '../../hooks/useWhileInFront';
 import type { SpotPosition } from '../../stores/SpotsStore';
 import type { ScreenProps } from '../../types/routes';
 import { LocationHelp } from '../shared/LocationHelp';
