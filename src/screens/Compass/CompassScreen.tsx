@@ -14,7 +14,6 @@ import {
 import { useWhileInFront } from '../../hooks/useWhileInFront';
 import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/routes';
-import { CalibrationBanner } from '../shared/heading/CalibrationBanner';
 import { LocationHelp } from '../shared/LocationHelp';
 import { MiniMap } from '../shared/map/MiniMap';
 import { useShowOnMap } from '../shared/map/useShowOnMap';
@@ -76,7 +75,6 @@ export const CompassScreen = observer(function CompassScreen({
         <>
           <Dial journey={journey} />
           <Progress journey={journey} />
-          <CalibrationBanner silent />
         </>
       ) : (
         <>

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { useHeading } from '../../../hooks/useStores';
 import { BearingArrow } from '../../shared/heading/BearingArrow';
 import { Pointing } from '../../shared/heading/Pointing';
 import type { Journey } from '../Journey';
@@ -32,6 +33,7 @@ const Needle = observer(function Needle({
 
 /** The dial and its arrow, as large as the rest of the screen leaves room for. */
 export const Dial = observer(function Dial({ journey }: Props): ReactNode {
+  const { isKnown } = useHeading();
   const [size, setSize] = useState(SMALLEST);
   return (
     <View
@@ -44,7 +46,11 @@ export const Dial = observer(function Dial({ journey }: Props): ReactNode {
     >
       <View style={styles.layer}>
         <Pointing bearing={0}>
-          <DialFace size={size} arrived={journey.stage === 'arrived'} />
+          <DialFace
+            size={size}
+            lettered={isKnown}
+            arrived={journey.stage === 'arrived'}
+          />
         </Pointing>
       </View>
       <View style={styles.layer}>

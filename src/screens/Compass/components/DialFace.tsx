@@ -8,6 +8,8 @@ import { Upright } from '../../shared/heading/Pointing';
 interface Props {
   size: number;
   arrived: boolean;
+  /** False until north is known. */
+  lettered: boolean;
 }
 
 const RADIUS = 98;
@@ -38,6 +40,7 @@ const LETTER_BOX = 40;
 export const DialFace = memo(function DialFace({
   size,
   arrived,
+  lettered,
 }: Props): ReactNode {
   const { colours } = useTheme();
   const ring = arrived ? colours.good : colours.gumDeep;
@@ -51,22 +54,23 @@ export const DialFace = memo(function DialFace({
         <Path d={LARGE_TICKS} stroke={ring} strokeWidth={2} />
         <Circle r={RADIUS} fill="none" stroke={ring} strokeWidth={2.2} />
       </Svg>
-      {LETTERS.map(([letter, right, down]) => {
-        const color = letter === 'N' ? colours.danger : colours.inkMuted;
-        return (
-          <Upright
-            key={letter}
-            style={[styles.box, { left: inset(right), top: inset(down) }]}
-          >
-            <Text
-              allowFontScaling={false}
-              style={[styles.letter, { color, fontSize: 0.075 * size }]}
+      {lettered &&
+        LETTERS.map(([letter, right, down]) => {
+          const color = letter === 'N' ? colours.danger : colours.inkMuted;
+          return (
+            <Upright
+              key={letter}
+              style={[styles.box, { left: inset(right), top: inset(down) }]}
             >
-              {letter}
-            </Text>
-          </Upright>
-        );
-      })}
+              <Text
+                allowFontScaling={false}
+                style={[styles.letter, { color, fontSize: 0.075 * size }]}
+              >
+                {letter}
+              </Text>
+            </Upright>
+          );
+        })}
     </>
   );
 });

@@ -5,6 +5,7 @@ import { Type } from '../../../components/Type';
 import { distanceLabel } from '../../../domain/distance';
 import { useHeading } from '../../../hooks/useStores';
 import { space } from '../../../theme';
+import { CalibrationBanner } from '../../shared/heading/CalibrationBanner';
 import type { Journey } from '../Journey';
 import { smallPrintOf, STAGE_WORDS } from '../words';
 
@@ -12,15 +13,15 @@ interface Props {
   journey: Journey;
 }
 
+/** The hint takes the place of words that may be wrong, and so stays in view. */
 const DirectionLine = observer(function DirectionLine({
   journey,
 }: Props): ReactNode {
-  const { hint } = useHeading();
-  return (
+  return useHeading().hint ? (
+    <CalibrationBanner silent />
+  ) : (
     <Type variant="strong" centred>
-      {hint
-        ? 'The arrow may be wrong'
-        : (journey.direction ?? 'Finding north…')}
+      {journey.direction ?? 'Finding north…'}
     </Type>
   );
 });

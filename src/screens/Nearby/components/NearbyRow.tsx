@@ -22,8 +22,6 @@ interface Props {
   list: NearbyList;
 }
 
-const ARROW_SIZE = 36;
-
 function holdingStill(
   list: NearbyList,
 ): Pick<TapProps, 'onPressIn' | 'onPressOut'> {
@@ -39,6 +37,7 @@ const Way = observer(function Way({ facility, list }: Props): ReactNode {
   const stack = useStack();
   const { here } = usePosition();
   const { isKnown, hasCompass } = useHeading();
+  const size = useTheme().cramped ? 52 : 36;
   const distance = here && distanceLabel(metresBetween(here, facility));
   const bearing = here ? bearingBetween(here, facility) : 0;
   return (
@@ -51,10 +50,10 @@ const Way = observer(function Way({ facility, list }: Props): ReactNode {
       style={styles.way}
     >
       {here && isKnown ? (
-        <BearingArrow bearing={bearing} size={ARROW_SIZE} />
+        <BearingArrow bearing={bearing} size={size} />
       ) : (
         (!here || hasCompass) && (
-          <Icon name="compass-outline" size={ARROW_SIZE} colour="gumDeep" />
+          <Icon name="compass-outline" size={size} colour="gumDeep" />
         )
       )}
       {distance && (
@@ -79,29 +78,43 @@ export const NearbyRow = memo(function NearbyRow({
   const { cramped } = useTheme();
   const { id, name, type, note, accessible } = facility;
   const access = accessible === true && 'Accessible';
+  const way = <Way key={id} facility={facility} list={list} />;
   return (
-    <ListRow
-      {...holdingStill(list)}
-      label={spoken(name, access, note)}
-      title={name}
-      detail={dotted(access, note)}
-      leading={!cramped && <IconDisc {...FACILITY_LOOKS[type]} />}
-      control={<Way key={id} facility={facility} list={list} />}
-      onPress={() => stack.navigate('Facility', { id })}
-    />
+    <>
+      <ListRow
+        {...holdingStill(list)}
+        label={spoken(name, access, note)}
+        title={name}
+        detail={dotted(access, note)}
+        leading={!cramped && <IconDisc {...FACILITY_LOOKS[type]} />}
+        control={!cramped && way}
+        onPress={() => stack.navigate('Facility', { id })}
+      />
+      {cramped && way}
+    </>
   );
 });
 
-const useStyles = themedStyles(({ colours }) => ({
-  way: {
-    minWidth: 80,
-    maxWidth: '40%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginLeft: space.sm,
-    padding: space.xs,
-    borderLeftWidth: 1,
-    borderColor: colours.hairline,
-  },
+const useStyles = themedStyles(({ colours, cramped }) => ({
+  way: cramped
+    ? {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.md,
+        paddingVertical: space.xs,
+        paddingHorizontal: space.md,
+        borderBottomWidth: 1,
+        borderColor: colours.straw,
+      }
+    : {
+        minWidth: 80,
+        alignItems: 'center',
+        justifyContent: 'center',
+        marginLeft: space.sm,
+        padding: space.xs,
+        borderLeftWidth: 1,
+        borderColor: colours.hairline,
+      },
   distance: { fontVariant: ['tabular-nums'] },
 }));

@@ -16,7 +16,7 @@ export const CALIBRATION_WORDS: Record<
   stepAway: {
     icon: 'magnet-on',
     title: 'Step away from machinery',
-    hint: 'Steel or a magnet is pulling the compass. Once clear, turn a full circle.',
+    hint: 'Steel or a magnet is pulling the arrow off. Once clear, turn a full circle.',
   },
 };
 

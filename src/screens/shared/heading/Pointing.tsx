@@ -14,6 +14,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { turnBetween, wrap360 } from '../../../domain/geo';
+import { countOf } from '../../../domain/text';
 import { useHeading } from '../../../hooks/useStores';
 import { glide, useTheme } from '../../../theme';
 
@@ -77,7 +78,7 @@ export const Pointing = observer(function Pointing({
       ? ({
           accessible: true,
           role: 'img',
-          'aria-label': `${name} at ${Math.round(angle) % 360} degrees`,
+          'aria-label': `${name} at ${countOf(Math.round(angle) % 360, 'degree')}`,
         } as const)
       : { 'aria-hidden': true };
   return (
