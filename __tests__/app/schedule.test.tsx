@@ -46,13 +46,13 @@ test('all-day items have their own group, and neither they nor cancelled ones ar
   ]);
   expect(textsLike(/^(On |Through|Nursery|Drone|Talk|Cancelled)/)).toEqual([
     'On all day',
-    'On today',
     'Nursery',
+    'On today',
     'Through the day',
-    'Cancelled',
     'Drone',
-    'On now',
+    'Cancelled',
     'Talk',
+    'On now',
   ]);
 });
 

@@ -1,38 +1,29 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { countOf, dotted } from '../../domain/text';
+import { countOf } from '../../domain/text';
 import { useStack } from '../../hooks/useStack';
-import {
-  useFavourites,
-  useGuide,
-  useNotices,
-  useSpots,
-} from '../../hooks/useStores';
+import { useGuide, useNotices, useSpots } from '../../hooks/useStores';
 import { TabPage } from '../shared/pages';
-import { CarTile, FeedbackTile, UpdateTile } from './components/liveTiles';
+import {
+  CarTile,
+  FavouritesTile,
+  FeedbackTile,
+  UpdateTile,
+} from './components/liveTiles';
 import { MenuTile } from './components/MenuTile';
 
 export const MoreScreen = observer(function MoreScreen(): ReactNode {
   const stack = useStack();
   const guide = useGuide();
-  const { exhibitors, activities } = useFavourites();
   const spots = useSpots().named;
   const notices = useNotices().current;
-  const starred = dotted(
-    exhibitors.length > 0 && countOf(exhibitors.length, 'exhibitor'),
-    activities.length > 0 && countOf(activities.length, 'session'),
-  );
+
   const lastFacility = guide.facilitiesOf('firstAid').length
     ? 'first aid'
     : 'info';
   return (
     <TabPage scroll title="More">
-      <MenuTile
-        icon="star-outline"
-        title="Favourites"
-        detail={starred || 'Your exhibitors, sessions and notes'}
-        onPress={() => stack.navigate('Favourites')}
-      />
+      <FavouritesTile />
       <MenuTile
         icon="map-marker-radius-outline"
         title="Nearby facilities"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { Type } from '../../components/Type';
 import { nextAmong, startsLabel } from '../../domain/schedule/plan';
+import { useDerived } from '../../hooks/useDerived';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useClock, useFavourites, useGuide } from '../../hooks/useStores';
 import { radius, space, themedStyles } from '../../theme';
@@ -14,14 +15,17 @@ export const NextUp = observer(function NextUp(): ReactNode {
   const styles = useStyles();
   const openPlace = useOpenPlace();
   const { calendar } = useGuide();
-  const { activities } = useFavourites();
+  const favourites = useFavourites();
   const clock = useClock();
-  const next =
-    activities.length > 0 && nextAmong(activities, calendar, clock.now);
+  const next = useDerived(() =>
+    nextAmong(favourites.activities, calendar, clock.now),
+  );
+  const starts = useDerived(
+    () => next && startsLabel(next, calendar, clock.now),
+  );
   if (!next) {
     return null;
   }
-  const starts = startsLabel(next, calendar, clock.now);
   return (
     <View style={styles.strip}>
       <Tap

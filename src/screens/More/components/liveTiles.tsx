@@ -1,15 +1,33 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { dotted } from '../../../domain/text';
+import { countOf, dotted } from '../../../domain/text';
 import { useInstantLabel } from '../../../hooks/useInstantLabel';
 import { useStack } from '../../../hooks/useStack';
 import {
+  useFavourites,
   useGuideStore,
   useOutbox,
   useSpots,
   useUpdate,
 } from '../../../hooks/useStores';
 import { MenuTile } from './MenuTile';
+
+export const FavouritesTile = observer(function FavouritesTile(): ReactNode {
+  const stack = useStack();
+  const { exhibitors, activities } = useFavourites();
+  const starred = dotted(
+    exhibitors.length > 0 && countOf(exhibitors.length, 'exhibitor'),
+    activities.length > 0 && countOf(activities.length, 'session'),
+  );
+  return (
+    <MenuTile
+      icon="star-outline"
+      title="Favourites"
+      detail={starred || 'Your exhibitors, sessions and notes'}
+      onPress={() => stack.navigate('Favourites')}
+    />
+  );
+});
 
 /** One tap saves the car; once it is saved, the same tile leads back to it. */
 export const CarTile = observer(function CarTile(): ReactNode {
