@@ -92,12 +92,9 @@ export function ChipStrip({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={Boolean(pinned) && styles.ruled}
       >
-        <View
-          role={role}
-          aria-label={label}
-          style={[styles.line, !pinned && styles.toEdge]}
-        >
+        <View role={role} aria-label={label} style={styles.line}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>
@@ -137,7 +134,7 @@ const useStyles = themedStyles(({ colours }) => ({
   label: { flexShrink: 1 },
   strip: { flexDirection: 'row', gap: space.sm, marginHorizontal: -space.md },
   pinning: { marginRight: 0 },
-  line: { flexDirection: 'row', gap: space.sm, paddingLeft: space.md },
-  toEdge: { paddingRight: space.md },
+  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  ruled: { borderRightWidth: 1, borderColor: colours.straw },
   cloud: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

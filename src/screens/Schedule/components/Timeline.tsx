@@ -7,7 +7,7 @@ import type { EventCalendar } from '../../../domain/EventCalendar';
 import { activityAtNow } from '../../../domain/schedule/timeline';
 import { isAllDay } from '../../../domain/schedule/timing';
 import { useServices } from '../../../hooks/useStores';
-import { space } from '../../../theme';
+import { space, useTheme } from '../../../theme';
 import { TimelineItem } from './TimelineItem';
 
 type Row = string | Activity;
@@ -32,6 +32,7 @@ function drawRow({ item }: { item: Row }): ReactElement {
 
 /** One day's activities, opened at now, with all-day items in their own group. */
 export function Timeline({ activities, calendar }: Props): ReactNode {
+  const { colours } = useTheme();
   const { clock } = useServices();
   const { timed, rows } = useMemo(() => {
     const allDay = activities.filter(isAllDay);
@@ -46,10 +47,11 @@ export function Timeline({ activities, calendar }: Props): ReactNode {
     return atNow && rows.indexOf(atNow);
   });
   return (
-    <View style={styles.timeline}>
+    <View style={[styles.timeline, { borderColor: colours.straw }]}>
       <RowList
         data={rows}
         renderItem={drawRow}
+        contentContainerStyle={styles.rows}
         initialScrollIndex={firstRow}
         initialScrollIndexParams={PEEK}
       />
@@ -58,6 +60,12 @@ export function Timeline({ activities, calendar }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  timeline: { flex: 1, marginBottom: -space.md },
+  timeline: {
+    flex: 1,
+    marginBottom: -space.md,
+    marginHorizontal: -space.md,
+    borderTopWidth: 1,
+  },
+  rows: { paddingTop: space.sm, paddingHorizontal: space.md },
   heading: { paddingBottom: space.sm },
 });
