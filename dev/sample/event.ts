@@ -1,6 +1,6 @@
 import type { ParsedBundle } from '../../src/domain/bundle/schema';
 import type { SitePlan } from '../../src/domain/bundle/sitePlan';
-import type { Bounds } from '../../src/domain/geo';
+import { boundsAround } from '../../src/domain/geo';
 import { EVENT_DATES, makeActivities } from './activities';
 import { Copywriter, slugOf } from './Copywriter';
 import { Dice } from './Dice';
@@ -27,20 +27,6 @@ const EVENT = {
   about:
     'Three days of machinery, livestock and country living, run by the district’s volunteers since 1964. Gates are open from 8 am to 5 pm, and parking is free. Wear a hat and closed shoes, and leave pets at home unless they are competing. In an emergency, call 000 and give the nearest site number.',
 };
-
-function boundsOf(grounds: Ground[]): Bounds {
-  const corners = grounds.flatMap((ground) =>
-    BOUNDARY.map((corner) => ground.locate(corner)),
-  );
-  const lats = corners.map(({ lat }) => lat);
-  const lngs = corners.map(({ lng }) => lng);
-  return {
-    minLat: Math.min(...lats),
-    minLng: Math.min(...lngs),
-    maxLat: Math.max(...lats),
-    maxLng: Math.max(...lngs),
-  };
-}
 
 /** Version 3 of the invented event. With no options, it is the fixed sample. */
 export function makeEvent({
@@ -69,7 +55,11 @@ export function makeEvent({
     event: EVENT,
     timeZone: 'Australia/Sydney',
     eventDays: EVENT_DATES.map((date) => ({ date, utcOffset: '+10:00' })),
-    mapBounds: boundsOf(grounds),
+    mapBounds: boundsAround(
+      grounds.flatMap((ground) =>
+        BOUNDARY.map((corner) => ground.locate(corner)),
+      ),
+    ),
     siteCentre: SITE_CENTRE,
     categories: CATEGORY_NAMES.map((name, index) => {
       return { id: slugOf(name), name, sortOrder: index + 1 };

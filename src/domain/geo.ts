@@ -89,3 +89,14 @@ export function encloses(outer: Bounds, inner: Bounds): boolean {
     isInside({ lat: inner.maxLat, lng: inner.maxLng }, outer)
   );
 }
+
+export function boundsAround(points: readonly LatLng[]): Bounds {
+  const box = { minLat: 90, minLng: 180, maxLat: -90, maxLng: -180 };
+  points.forEach(({ lat, lng }) => {
+    box.minLat = Math.min(box.minLat, lat);
+    box.minLng = Math.min(box.minLng, lng);
+    box.maxLat = Math.max(box.maxLat, lat);
+    box.maxLng = Math.max(box.maxLng, lng);
+  });
+  return box;
+}
