@@ -103,6 +103,9 @@ describe('among steel', () => {
 
   test('a start beside one says to step away, until the visitor has', async () => {
     const app = await openCompass({ disturbed: true });
+    expect(shows('Finding north…')).toBe(true);
+    expect(arrow()).toBeUndefined();
+    await app.advance(1500);
     expect(shows('Step away from machinery')).toBe(true);
     expect(shows(/your (left|right)|Straight ahead/)).toBe(false);
 

@@ -13,8 +13,6 @@ import { observeStore, runWhile, stopAll } from './support';
 
 /** Milliseconds between headings. The arrow glides from each to the next. */
 const READING_INTERVAL = 60;
-/** Milliseconds to wait for the system's heading, rather than flash a hint. */
-const SYSTEM_HEADING_WAIT = 1000;
 /** Degrees. Less than this cannot be seen, and is not worth a redraw. */
 const SMALLEST_TURN = 0.25;
 /** The Earth's field changes by about a quarter of a degree over this far. */
@@ -67,34 +65,22 @@ export class HeadingStore {
   }
 
   private watch(): Unsubscribe {
-    const { sensors } = this.services;
     let system: SystemHeading | null = null;
     let locality: Locality | null = null;
-    let startedAt: number | null = null;
     let readAt = -Infinity;
     // This runs 150 times a second, so it stays out of MobX between readings.
     const onSample = (sample: MotionSample): void => {
       locality ??= this.localityOfFix();
       locality?.estimator.add(sample);
-      startedAt ??= sample.time;
       const isDue = Math.abs(sample.time - readAt) >= READING_INTERVAL;
-      const awaitsSystem =
-        sensors.fieldIsRaw &&
-        !system &&
-        Math.abs(sample.time - startedAt) < SYSTEM_HEADING_WAIT;
-      if (
-        locality &&
-        isDue &&
-        !awaitsSystem &&
-        sample.sensor === 'magnetometer'
-      ) {
+      if (locality && isDue && sample.sensor === 'magnetometer') {
         readAt = sample.time;
         this.publish(locality, system);
         locality = this.localityOfFix();
       }
     };
     return stopAll(
-      sensors.watch({
+      this.services.sensors.watch({
         onSample,
         onSystemHeading: (heading) => (system = heading),
         onAbsent: action((sensor) => {
@@ -122,7 +108,7 @@ export class HeadingStore {
 
   private publish(locality: Locality, system: SystemHeading | null): void {
     const reading = locality.estimator.read(system);
-    if (reading) {
+    if (reading && !reading.isProvisional) {
       const degrees = wrap360(reading.magnetic + locality.declination);
       const shown = this.degrees;
       if (

@@ -1,5 +1,10 @@
 import { partsOf, type EarthField } from './earthField';
-import { DOUBT_ABOVE, TRUST_BELOW, type Estimate } from './estimate';
+import {
+  DOUBT_ABOVE,
+  LONGEST_GAP,
+  TRUST_BELOW,
+  type Estimate,
+} from './estimate';
 import { GyroCompass } from './GyroCompass';
 import { PlainCompass } from './PlainCompass';
 import type { MotionSample, SystemHeading } from './samples';
@@ -12,10 +17,14 @@ export interface HeadingReading {
   /** Degrees clockwise from magnetic north. */
   magnetic: number;
   hint: CalibrationHint | null;
+  /** It is too soon to trouble the visitor with this heading or its hint. */
+  isProvisional?: boolean;
 }
 
 /** Milliseconds for which a hint outlasts its cause, so that it never flickers. */
 const HINT_LINGER = 1000;
+/** Milliseconds in which doubt may be only a jolt, or a late system heading. */
+const WARM_UP = 2000;
 
 /** A sensor that is starting up may report nothing but zeros. */
 function isUsable(sample: MotionSample): boolean {
@@ -32,7 +41,9 @@ export class HeadingEstimator {
   private readonly gyroCompass: GyroCompass;
   private readonly plainCompass: PlainCompass;
   private inDoubt = false;
-  private time = 0;
+  private time = -Infinity;
+  /** When the samples began or resumed; null once there has been a heading. */
+  private warmingSince: number | null = null;
   private hint: CalibrationHint | null = null;
   private hintedAt = 0;
 
@@ -48,6 +59,9 @@ export class HeadingEstimator {
 
   add(sample: MotionSample): void {
     if (isUsable(sample)) {
+      if (Math.abs(sample.time - this.time) > 1000 * LONGEST_GAP) {
+        this.warmingSince = sample.time;
+      }
       this.time = sample.time;
       this.gyroCompass.add(sample);
       this.plainCompass.add(sample);
@@ -60,12 +74,13 @@ export class HeadingEstimator {
    */
   read(system: SystemHeading | null = null): HeadingReading | null {
     const reading = this.bestReading(system);
-    return (
-      reading && {
-        magnetic: reading.magnetic,
-        hint: this.steadied(reading.hint),
-      }
-    );
+    const isWarming =
+      this.warmingSince !== null && this.time - this.warmingSince < WARM_UP;
+    if (!reading || (reading.hint && isWarming)) {
+      return reading && { ...reading, isProvisional: true };
+    }
+    this.warmingSince = null;
+    return { ...reading, hint: this.steadied(reading.hint) };
   }
 
   private steadied(hint: CalibrationHint | null): CalibrationHint | null {

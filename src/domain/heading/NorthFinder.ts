@@ -39,7 +39,7 @@ export class NorthFinder {
   private glimpses: Glimpse[] = [];
   private forming: Glimpse | null = null;
   private readings = 0;
-  private dueAt = -Infinity;
+  private dueAt = 0;
   private rival: FieldModel | null = null;
   private rounds = 0;
   private disputes = 0;
@@ -57,30 +57,38 @@ export class NorthFinder {
   }
 
   add(reading: Glimpse): void {
+    if (!this.fit) {
+      // One reading gives a heading at once, but is too rough to keep.
+      this.fit = this.fitAfresh([reading], this.expected.offset);
+      this.dueAt = reading.time + GLIMPSE_SECONDS;
+      return;
+    }
     const share = 1 / ++this.readings;
     this.forming = blendGlimpses(this.forming ?? reading, reading, share);
     if (reading.time >= this.dueAt) {
-      this.takeIn(this.forming);
+      this.takeIn(this.forming, this.fit);
       this.forming = null;
       this.readings = 0;
       this.dueAt = reading.time + GLIMPSE_SECONDS;
-    } else if (this.fit && this.readings === 1) {
+    } else if (this.readings === 1 && this.glimpses.length > 0) {
       // One reading later, so that no single step pays for both fits.
       this.challenge(this.fit);
       this.startAfreshIfClear(this.fit);
     }
   }
 
-  private takeIn(glimpse: Glimpse): void {
-    const { glimpses, expected, fit } = this;
-    if (fit && fit.error < LOST_ERROR && this.isSameSteel(glimpse, fit)) {
+  private takeIn(glimpse: Glimpse, fit: FieldFit): void {
+    const { glimpses, expected } = this;
+    if (fit.error < LOST_ERROR && this.isSameSteel(glimpse, fit)) {
       glimpses.pop();
     }
     if (glimpses.push(glimpse) > KEPT_GLIMPSES) {
       glimpses.shift();
     }
-    const start = fit ?? firstGuess(glimpses, expected);
-    this.fit = refine(start, glimpses, expected);
+    this.fit =
+      glimpses.length > 1
+        ? refine(fit, glimpses, expected)
+        : this.fitAfresh(glimpses, expected.offset);
     this.disputes = this.isDispute(glimpse, this.fit) ? this.disputes + 1 : 0;
     if (this.fit.error < CALIBRATED_ERROR) {
       this.expected = { ...expected, offset: this.fit.offset };
@@ -92,11 +100,11 @@ export class NorthFinder {
    * or it would soon outvote the clear ground before it.
    */
   private isSameSteel(glimpse: Glimpse, fit: FieldFit): boolean {
-    const { glimpses } = this;
+    const [last = glimpse] = this.glimpses.slice(-1);
     // The fit's own offset may have soaked up the steel that it began beside.
     const offset = this.expected.offset ?? fit.offset;
     const now = withoutOffset(glimpse, offset);
-    const before = withoutOffset(glimpses[glimpses.length - 1], offset);
+    const before = withoutOffset(last, offset);
     return (
       !this.isEarthLike(now, fit) && lengthOf(minus(now, before)) < FIELD_NOISE
     );
@@ -149,13 +157,17 @@ export class NorthFinder {
   }
 
   private tryLatest(count: number, offset: Vector | null): void {
-    const { expected } = this;
     const latest = this.glimpses.slice(-count);
-    const guess = firstGuess(latest, { ...expected, offset });
-    const fresh = refine(refine(guess, latest, expected), latest, expected);
+    const fresh = this.fitAfresh(latest, offset);
     if (accuracyOf(fresh.error) < TRUST_BELOW) {
       this.glimpses = latest;
       this.fit = fresh;
     }
+  }
+
+  private fitAfresh(glimpses: Glimpse[], offset: Vector | null): FieldFit {
+    const { expected } = this;
+    const guess = firstGuess(glimpses, { ...expected, offset });
+    return refine(refine(guess, glimpses, expected), glimpses, expected);
   }
 }
