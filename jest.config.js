@@ -29,6 +29,7 @@ module.exports = {
     {
       ...reactNative,
       displayName: 'app',
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/quietConsole.ts'],
       testMatch: ['<rootDir>/__tests__/app/**/*.test.{ts,tsx}'],
     },
     ...['ios', 'android'].map((platform) => ({
