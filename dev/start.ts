@@ -8,8 +8,9 @@ async function start(options: {
   port: number;
   bundle?: string;
 }): Promise<void> {
-  const { port, bundle: bundleFile } = options;
-  const preview = await startLivePreview({ port, bundleFile });
+  const preview = await startLivePreview(options.port, {
+    bundleFile: options.bundle,
+  });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.once(signal, () => preview.close().finally(() => process.exit()));
   }

@@ -17,6 +17,7 @@ test('a reload keeps the storage, the switches and the clock; Reset forgets them
 }) => {
   const statusBar = page.getByRole('region', { name: 'Status bar' });
   await star(page, 'Mulga Ag').click();
+  await expect(star(page, 'Mulga Ag')).toBeChecked();
   await panel.turn('Offline', true);
   await panel.fill('Time at the event', '14:00');
   await panel.choose('Bundle on offer', 'Newer');

@@ -13,7 +13,7 @@ const MID_MORNING = '10:40';
 const MAP_PACK_TIME = 1200;
 
 type Given = Pick<PreviewSetup, 'hostUrl' | 'storageName'> &
-  Partial<Pick<PreviewSetup, 'instant' | 'conditions'>>;
+  Partial<Pick<PreviewSetup, 'conditions'>>;
 
 export function setupFor(content: GuideContent, given: Given): PreviewSetup {
   const { event, eventDays, siteCentre, mapBounds } = content;
@@ -24,8 +24,7 @@ export function setupFor(content: GuideContent, given: Given): PreviewSetup {
     eventDays,
     siteCentre,
     mapBounds,
-    instant:
-      given.instant ?? calendar.instantOf(eventDays[0].date, MID_MORNING),
+    instant: calendar.instantOf(eventDays[0].date, MID_MORNING),
     conditions: {
       position: siteCentre,
       mapPackTime: MAP_PACK_TIME,

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { realpathSync } from 'node:fs';
+import { realpathSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   build,
@@ -12,18 +12,16 @@ import {
 import { loadBundleFile } from '../../../organiser/bundleFile';
 import { startDevHost, type DevHost } from '../../host';
 import { SAMPLE_FILES } from '../../sample/files';
-import type { PreviewSetup } from '../setup';
+import type { Conditions } from '../../standins/conditions';
 import { eventRoutes, setupFor } from './eventRoutes';
 import { LOOPBACK, freePort } from './port';
 import { PROJECT_ROOT, viteConfig } from './viteConfig';
 
-interface PreviewOptions extends Partial<
-  Pick<PreviewSetup, 'instant' | 'conditions'>
-> {
+interface PreviewOptions {
   /** The sample event, unless given. */
   bundleFile?: string;
-  /** Any free port, unless given. */
-  port?: number;
+  /** How the phone starts. */
+  conditions?: Partial<Conditions>;
 }
 
 export interface RunningPreview {
@@ -41,13 +39,13 @@ function storageNameFor(bundleFile: string): string {
 }
 
 async function startWithHost(
-  { bundleFile = SAMPLE_FILES.v3, instant, conditions }: PreviewOptions,
+  { bundleFile = SAMPLE_FILES.v3, conditions }: PreviewOptions,
   servePage: (routes: Plugin) => Promise<PageServer>,
 ): Promise<RunningPreview> {
   const { content } = loadBundleFile(bundleFile);
   const storageName = storageNameFor(bundleFile);
   const host = await startDevHost({ bundleFile });
-  const given = { hostUrl: host.url, storageName, instant, conditions };
+  const given = { hostUrl: host.url, storageName, conditions };
   const setup = setupFor(content, given);
   try {
     const page = await servePage(eventRoutes(setup, content));
@@ -67,15 +65,22 @@ async function startWithHost(
 
 /** Serves the source, reloading as it changes, beside a local event host. */
 export async function startLivePreview(
+  askedPort: number,
   options: PreviewOptions,
 ): Promise<RunningPreview> {
-  const port = await freePort(options.port ?? 0);
+  const port = await freePort(askedPort);
+  // Servers that shared a cache would replace each other's files.
+  const cacheDir = join(PROJECT_ROOT, 'node_modules/.vite', String(port));
+  if (askedPort === 0) {
+    process.once('exit', () =>
+      rmSync(cacheDir, { recursive: true, force: true }),
+    );
+  }
   return startWithHost(options, async (routes) => {
     const server = await createServer(
       mergeConfig(viteConfig('development'), {
         plugins: [routes],
-        // Servers that shared a cache would replace each other's files.
-        cacheDir: join(PROJECT_ROOT, 'node_modules/.vite', String(port)),
+        cacheDir,
         server: {
           host: LOOPBACK,
           port,
@@ -107,7 +112,7 @@ export function startBuiltPreview(
       mergeConfig(viteConfig('production'), {
         plugins: [routes],
         build: { outDir },
-        preview: { host: LOOPBACK, port: options.port ?? 0, strictPort: true },
+        preview: { host: LOOPBACK, port: 0 },
       }),
     ),
   );
