@@ -7,7 +7,7 @@ const index = indexOf({
       name: 'Drover’s Cafe\u0301 & Grill',
       siteNumber: 'M12-14',
       categoryIds: ['hay'],
-      keywords: ['Scones', 'Iced coffee', 'Coffee beans'],
+      keywords: ['Scones', 'Iced coffee', 'Coffee beans', 'Ezi-Brew urns'],
       description:
         'A family business that has fed three generations of visitors, with damper baked on the coals every morning before the gates open and the crowds arrive.',
     },
@@ -45,6 +45,7 @@ test.each([
   ['13', 'site: [M12-14]'],
   ['coffee', 'keyword: Iced [coffee], [Coffee] beans'],
   ['sconse', 'keyword: [Scones]'],
+  ['ezibrew', 'keyword: [Ezi-Brew] urns'],
   ['baler', 'category: Hay and [baler]s'],
   [
     'damper',

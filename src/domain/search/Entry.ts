@@ -51,6 +51,11 @@ export class Entry {
       return values.flatMap((value) => this.readSite(value));
     }
     const text = values.join(' ');
+    if (name === 'keyword') {
+      // The brand "Agri-Vac" is often typed "agrivac".
+      const hyphenated = text.split(' ').filter((word) => word.includes('-'));
+      return wordsOf(text).concat(hyphenated.map((it) => wordsOf(it).join('')));
+    }
     return name === 'name' ? this.readName(text) : wordsOf(text);
   }
 

@@ -32,14 +32,17 @@ export class TracedText {
     }
   }
 
+  /** The letters may run on over a hyphen, but not over a space. */
   private wordStarting(letters: string, whole: boolean): Stretch[] {
-    const start = this.wordStarts.find(
-      (at, word, starts) =>
+    const { text, origins, wordStarts } = this;
+    const start = wordStarts.find((at) => {
+      const end = at + letters.length;
+      return (
         this.letters.startsWith(letters, at) &&
-        (whole
-          ? at + letters.length === (starts[word + 1] ?? this.letters.length)
-          : at + letters.length <= (starts[word + 1] ?? Infinity)),
-    );
+        !text.slice(origins[at], origins[end - 1]).includes(' ') &&
+        (!whole || end === origins.length || wordStarts.includes(end))
+      );
+    });
     return start === undefined ? [] : [[start, start + letters.length]];
   }
 
