@@ -1,4 +1,4 @@
-import { elapse, emit } from './fakes/bridge';
+import { androidTest, elapse, emit } from './fakes/bridge';
 import { fakePhone } from './fakes/phone';
 
 jest.useFakeTimers();
@@ -52,6 +52,13 @@ test('the app is in front under a system prompt, but not in a pocket', () => {
   stop();
   system.become('active');
   expect(heard).toEqual([true, false]);
+});
+
+androidTest('closing quick settings reports being in front again', () => {
+  const { heard } = record(phone.launch().foreground);
+  emit('appStateFocusChange', false);
+  emit('appStateFocusChange', true);
+  expect(heard).toEqual([true]);
 });
 
 test('headland:// links arrive as paths, and others do not arrive', async () => {
