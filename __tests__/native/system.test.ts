@@ -92,12 +92,11 @@ describe('the device', () => {
     ]);
   });
 
-  test('opens addresses and settings, and rejects what no app takes', async () => {
+  test('opens addresses, and rejects what no app takes', async () => {
     const { device } = phone.launch();
     await device.openAddress('tel:0255501234');
-    await device.openSettings();
     await expect(device.openAddress('mailto:a@example.com')).rejects.toThrow();
-    expect(system.opened).toEqual(['tel:0255501234', 'app settings']);
+    expect(system.opened).toEqual(['tel:0255501234']);
   });
 
   test('buzzes, stays awake while asked, and hides the splash', () => {

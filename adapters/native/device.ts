@@ -14,7 +14,6 @@ export const device: Device = {
   async openAddress(address) {
     await Linking.openURL(address);
   },
-  openSettings: () => Linking.openSettings(),
   buzz: () => Vibration.vibrate(),
   keepAwake: (on) => (on ? activateKeepAwake() : deactivateKeepAwake()),
   hideSplash() {

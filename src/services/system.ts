@@ -31,8 +31,6 @@ export interface Device {
   shareText(title: string, text: string): Promise<void>;
   /** Hands a web or `tel:` address to another app; rejects if none takes it. */
   openAddress(address: string): Promise<void>;
-  /** Opens this app's page in the system settings. */
-  openSettings(): Promise<void>;
   buzz(): void;
   keepAwake(on: boolean): void;
   hideSplash(): void;

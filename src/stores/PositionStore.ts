@@ -1,4 +1,4 @@
-import { action, reaction } from 'mobx';
+import { action } from 'mobx';
 import { FIX_LIFETIME, qualityOf, type FixQuality } from '../domain/fix';
 import type { Fix } from '../domain/geo';
 import type { Services } from '../services';
@@ -36,12 +36,12 @@ export class PositionStore {
   }
 
   start(): Unsubscribe {
+    this.learnAccess('check');
     return stopAll(
-      // The visitor may be coming back from the system settings.
-      reaction(
-        () => this.phone.inFront,
+      // The visitor may be back from the system settings, or from Android's quick
+      // settings, which only repeat that the app is in front.
+      this.services.foreground.watch(
         (inFront) => inFront && this.learnAccess('check'),
-        { fireImmediately: true },
       ),
       runWhile(
         () => this.holders > 0 && this.phone.inFront && this.allowed,
