@@ -1,6 +1,7 @@
 import { SITE_MARGIN_METRES } from '../domain/bundle/prune';
 import {
   RADIANS_PER_DEGREE,
+  boundsAround,
   metresBetween,
   offsetBy,
   padBounds,
@@ -31,7 +32,8 @@ export const ZOOMS = {
 
 const METRES_PER_POINT_AT_ZOOM_0 = 40_075_017 / 512;
 const FRAME_MARGIN = 18;
-const BUTTON_GUTTER = 52;
+/** Room for a name on the left, and for the buttons on the right. */
+const GUTTERS = [20, 52];
 const SMALLEST_FRAME = { width: 320, height: 320 };
 
 /** How far a pin keeps from a sheet, so that its label shows too. */
@@ -40,17 +42,6 @@ const CLEARANCE = 64;
 export function metresPerPoint(zoom: number, lat: number): number {
   const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
   return (METRES_PER_POINT_AT_ZOOM_0 * shrink) / 2 ** zoom;
-}
-
-function boundsOf(points: readonly LatLng[]): Bounds {
-  const box = { minLat: 90, minLng: 180, maxLat: -90, maxLng: -180 };
-  points.forEach(({ lat, lng }) => {
-    box.minLat = Math.min(box.minLat, lat);
-    box.minLng = Math.min(box.minLng, lng);
-    box.maxLat = Math.max(box.maxLat, lat);
-    box.maxLng = Math.max(box.maxLng, lng);
-  });
-  return box;
 }
 
 function cornersOf({ minLat, minLng, maxLat, maxLng }: Bounds): LatLng[] {
@@ -66,7 +57,7 @@ export function viewpointOver(
   frame: Frame,
   maxZoom: number,
 ): Viewpoint {
-  const [low, high] = cornersOf(boundsOf(points));
+  const [low, high] = cornersOf(boundsAround(points));
   const lat = (low.lat + high.lat) / 2;
   const lng = (low.lng + high.lng) / 2;
   const room = (length: number): number =>
@@ -103,13 +94,13 @@ export function viewpointBesideButtons(
   { width, height }: Frame,
   maxZoom: number,
 ): Viewpoint {
-  const gutter = points.length > 1 ? BUTTON_GUTTER : 0;
+  const [left, right] = points.length > 1 ? GUTTERS : [0, 0];
   const { centre, zoom } = viewpointOver(
     points,
-    { width: width - gutter, height },
+    { width: width - left - right, height },
     maxZoom,
   );
-  const east = (gutter / 2) * metresPerPoint(zoom, centre.lat);
+  const east = ((right - left) / 2) * metresPerPoint(zoom, centre.lat);
   return { centre: offsetBy(centre, east, 0), zoom };
 }
 
@@ -120,7 +111,7 @@ export function cameraLimits(
 ): CameraLimits {
   const everything = [...cornersOf(mapBounds), ...beyond];
   return {
-    bounds: padBounds(boundsOf(everything), SITE_MARGIN_METRES),
+    bounds: padBounds(boundsAround(everything), SITE_MARGIN_METRES),
     minZoom: Math.max(
       viewpointOver(everything, SMALLEST_FRAME, ZOOMS.sites).zoom,
       0,

@@ -180,7 +180,6 @@ export function pinIconLayers(look: MapLook): MapLayer[] {
     labelLayer(look, {
       id: 'pins-picked-names',
       source: 'pinsLabels',
-      minzoom: ZOOMS.sites,
       filter: is('form', 'picked'),
       layout: under(look, PIN_SIZE),
     }),
