@@ -1,15 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useController, useForm, type Resolver } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Choice } from '../../components/Choice';
 import { showToast } from '../../components/toasts';
-import {
-  feedbackFormSchema,
-  type FeedbackFields,
-  type FeedbackForm,
-} from '../../domain/feedback';
 import { useStack } from '../../hooks/useStack';
 import { useDrafts, useOutbox } from '../../hooks/useStores';
 import type { ScreenProps } from '../../types/routes';
@@ -17,18 +11,13 @@ import { StackPage } from '../shared/pages';
 import { ExhibitorPicker } from './components/ExhibitorPicker';
 import { RatingInput } from './components/RatingInput';
 import { TextFields } from './components/TextFields';
+import { resolver } from './resolver';
 
 const TOPICS = [
   ['event', 'Event'],
   ['exhibitor', 'Exhibitor'],
   ['app', 'App'],
 ] as const;
-
-const resolver = zodResolver(feedbackFormSchema) as Resolver<
-  FeedbackFields,
-  unknown,
-  FeedbackForm
->;
 
 const MyFeedbackLink = observer(function MyFeedbackLink(): ReactNode {
   const stack = useStack();
