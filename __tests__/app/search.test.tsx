@@ -136,7 +136,7 @@ test('searches that were used are offered again, until they are forgotten', asyn
 
 test('one letter asks for more, and no match offers a way out', async () => {
   const app = await searchFor('w');
-  expect(screen.getByText(/^Type two or more letters/)).toBeOnTheScreen();
+  expect(headings()).toEqual(['Keep typing']);
   await app.type(FIELD, '<b>(.* ');
   expect(headings()).toEqual(['Nothing found for “<b>(.*”']);
   await app.tap('Browse exhibitors');

@@ -14,11 +14,7 @@ import { ListBand } from '../../../components/ListRow';
 import { RowList } from '../../../components/RowList';
 import { Type } from '../../../components/Type';
 import type { Listing, ListingKind } from '../../../domain/search/fields';
-import {
-  outlineOf,
-  resultLines,
-  type OutlineLine,
-} from '../../../domain/search/outline';
+import { outlineOf, type OutlineLine } from '../../../domain/search/outline';
 import type { SearchResults } from '../../../domain/search/SearchIndex';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useStack } from '../../../hooks/useStack';
@@ -48,10 +44,11 @@ function ShowFewer({ onPress }: { onPress(): void }): ReactNode {
 
 interface Props {
   text: string;
-  results: SearchResults;
+  results: SearchResults | null;
+  whenEmpty: ReactElement;
 }
 
-export function ResultList({ text, results }: Props): ReactNode {
+export function ResultList({ text, results, whenEmpty }: Props): ReactNode {
   const stack = useStack();
   const openPlace = useOpenPlace();
   const search = useSearch();
@@ -96,7 +93,7 @@ export function ResultList({ text, results }: Props): ReactNode {
         );
       case 'result':
         return (
-          <ResultRow entry={item.entry} query={results.query} onOpen={open} />
+          <ResultRow entry={item.entry} query={item.query} onOpen={open} />
         );
       case 'showAll':
         return (
@@ -122,7 +119,8 @@ export function ResultList({ text, results }: Props): ReactNode {
       )}
       <RowList
         ref={list}
-        data={whole ? resultLines(results[whole]) : outlineOf(results)}
+        data={results ? outlineOf(results, whole) : []}
+        ListEmptyComponent={whenEmpty}
         renderItem={renderLine}
         getItemType={typeOf}
         onScrollBeginDrag={Keyboard.dismiss}

@@ -12,7 +12,7 @@ interface Props {
   onChooseText(text: string): void;
 }
 
-/** What is offered until enough is typed. */
+/** What is offered before anything is typed. */
 export const Suggestions = observer(function Suggestions({
   onChooseText,
 }: Props): ReactNode {
@@ -54,8 +54,7 @@ export const Suggestions = observer(function Suggestions({
         </View>
       )}
       <Type variant="secondary" centred style={styles.hint}>
-        Type two or more letters of an exhibitor, brand, product, site number or
-        session.
+        Type an exhibitor, brand, product, site number or session.
       </Type>
     </ScrollView>
   );
