@@ -130,3 +130,13 @@ test('a row opens the facility, with the sensors off, and its arrow opens Compas
   expect(angles()).toEqual([90]);
   expect(app.phone.seen.sensorWatches).toBe(1);
 });
+
+test('an event with no facilities says so, and runs no sensor', async () => {
+  const app = await openToilets({}, aBundle({ facilities: [] }));
+  expect(screen.getByText(/This guide lists no facilities/)).toBeVisible();
+  expect(app.phone.seen).toMatchObject({
+    locationPrompts: 0,
+    gpsWatches: 0,
+    sensorWatches: 0,
+  });
+});

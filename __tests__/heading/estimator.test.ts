@@ -168,6 +168,33 @@ describe('an iPhone that has not been turned', () => {
     expect(result(15).worst).toBeLessThan(5);
   });
 
+  it('does not mistake its first turn for machinery', () => {
+    fc.assert(
+      fc.property(
+        fc.nat(359),
+        fc.integer({ min: -180, max: 180 }),
+        fc.boolean(),
+        (start, turn, standing) => {
+          const heading = (t: number) => start + turn * ramp(t, 10, 12);
+          const system = (t: number) => ({
+            magnetic: heading(t),
+            accuracy: 15,
+          });
+          const result = simulate({
+            phone: IPHONE,
+            seconds: 18,
+            standing,
+            heading,
+            system,
+          });
+          expect(result().hints).toEqual([null]);
+          expect(result().worst).toBeLessThan(20);
+        },
+      ),
+      { seed: 4, numRuns: 40 },
+    );
+  });
+
   it('asks for a turn when the system’s heading is poor too', () => {
     const system = () => ({ magnetic: 100, accuracy: 45 });
     const result = simulate({

@@ -8,8 +8,6 @@ import { blend, dot, ZERO } from './vector';
 
 /** Seconds unwatched, after which the phone's own field may have changed. */
 const OFFSET_LIFE = 10;
-/** A glimpse trusted less than this is about 10 µT out. */
-const DISTURBED_TRUST = 0.08;
 
 function secondsBetween(from: MotionSample | null, to: MotionSample): number {
   return from ? (to.time - from.time) / 1000 : Infinity;
@@ -50,7 +48,7 @@ export class GyroCompass {
   /** Null until all three sensors have spoken, and while the gyro is silent. */
   estimate(): Estimate | null {
     const { frame, lastRate } = this;
-    const { fit, expected, isDisputed } = this.finder;
+    const { fit, expected, isDisputed, isDisturbed } = this.finder;
     if (!frame || !fit || !lastRate) {
       return null;
     }
@@ -60,7 +58,7 @@ export class GyroCompass {
     return {
       magnetic: facing(inPhoneAxes(frame, north), frame.up),
       accuracy: isDisputed ? Infinity : accuracyOf(errorAt(fit, time)),
-      nearSteel: expected.offset !== null || fit.trust < DISTURBED_TRUST,
+      nearSteel: expected.offset !== null || isDisturbed,
     };
   }
 

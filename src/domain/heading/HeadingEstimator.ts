@@ -13,7 +13,7 @@ import { dot, ZERO } from './vector';
 /** What the visitor can do about a heading that is in doubt. */
 export type CalibrationHint = 'turnAround' | 'stepAway';
 
-export interface HeadingReading {
+interface HeadingReading {
   /** Degrees clockwise from magnetic north. */
   magnetic: number;
   hint: CalibrationHint | null;

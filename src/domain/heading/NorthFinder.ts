@@ -25,7 +25,10 @@ const CALIBRATED_ERROR = 5 * RADIANS_PER_DEGREE;
 const LOST_ERROR = 25 * RADIANS_PER_DEGREE;
 /** Radians by which a field must differ from the fit to dispute it. */
 const DISPUTE_ANGLE = 30 * RADIANS_PER_DEGREE;
-const DISPUTE_GLIMPSES = 2 / GLIMPSE_SECONDS;
+/** A glimpse trusted less than this is about 10 µT out. */
+const DISTURBED_TRUST = 0.08;
+/** Longer than a fit takes to catch up with the visitor's first turn. */
+const LASTING_GLIMPSES = 2 / GLIMPSE_SECONDS;
 
 /**
  * Finds north in the gyro frame, and the phone's own field, by fitting the last
@@ -43,6 +46,7 @@ export class NorthFinder {
   private rival: FieldModel | null = null;
   private rounds = 0;
   private disputes = 0;
+  private misfits = 0;
 
   constructor(expected: Expected) {
     this.expected = expected;
@@ -53,7 +57,12 @@ export class NorthFinder {
    * mimicking it or the gyroscope missed a turn, and only time will tell which.
    */
   get isDisputed(): boolean {
-    return this.disputes >= DISPUTE_GLIMPSES;
+    return this.disputes >= LASTING_GLIMPSES;
+  }
+
+  /** The field keeps changing in ways that turning does not explain. */
+  get isDisturbed(): boolean {
+    return this.misfits >= LASTING_GLIMPSES;
   }
 
   add(reading: Glimpse): void {
@@ -90,6 +99,7 @@ export class NorthFinder {
         ? refine(fit, glimpses, expected)
         : this.fitAfresh(glimpses, expected.offset);
     this.disputes = this.isDispute(glimpse, this.fit) ? this.disputes + 1 : 0;
+    this.misfits = this.fit.trust < DISTURBED_TRUST ? this.misfits + 1 : 0;
     if (this.fit.error < CALIBRATED_ERROR) {
       this.expected = { ...expected, offset: this.fit.offset };
     }

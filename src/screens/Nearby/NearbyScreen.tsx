@@ -27,12 +27,17 @@ import { NearbyList } from './NearbyList';
 const Rows = observer(function Rows({ list }: { list: NearbyList }): ReactNode {
   const { type, rows, byDistance } = list;
   const label = FACILITY_LABELS[type];
+  const hasOthers = useGuide().content.facilities.length > 0;
   if (rows.length === 0) {
     return (
       <EmptyState
         icon={FACILITY_LOOKS[type].icon}
         title={`Nothing listed under ${label}`}
-        hint="Choose another type above, or ask one of the event’s staff."
+        hint={
+          hasOthers
+            ? 'Choose another type above, or ask one of the event’s staff.'
+            : 'This guide lists no facilities. Ask one of the event’s staff.'
+        }
       />
     );
   }
@@ -68,13 +73,15 @@ export const NearbyScreen = observer(function NearbyScreen({
     [guide, position, services, firstType],
   );
   useWhileInFront(list.start);
-  useWhileInFront(useHeading().hold);
-  useLivePosition('ask');
-  const types = useGuide().facilityTypes();
+  const { hold } = useHeading();
+  const current = useGuide();
+  const hasRows = current.facilitiesOf(list.type).length > 0;
+  useWhileInFront(hasRows ? hold : null);
+  useLivePosition(current.content.facilities.length > 0 ? 'ask' : 'off');
   return (
     <StackPage title="Nearby facilities">
       <ChipStrip label="Type of facility">
-        {types.map((type) => (
+        {current.facilityTypes().map((type) => (
           <Chip
             key={type}
             label={FACILITY_LABELS[type]}
