@@ -37,7 +37,7 @@ test.each<[string, string, (root: RootStore) => Promise<boolean>]>([
   ],
   ['ticking', 'favourite', (it) => it.favourites.setVisited(mulga.id, true)],
   ['parking', 'spot', ({ spots }) => spots.save(CAR_ID, 'My car', at(9, 9))],
-  ['forgetting a spot', 'spot', ({ spots }) => spots.remove(CAR_ID)],
+  ['forgetting a spot', 'spot', ({ spots }) => spots.remove(spots.car!)],
   ['deleting', 'change', ({ outbox }) => outbox.remove(outbox.items[0].id)],
   ['a theme', 'setting', ({ settings }) => settings.update({ theme: 'dark' })],
 ])('%s on a full disk is reported each time', async (_, thing, save) => {
@@ -65,7 +65,7 @@ test('a failed replacement or removal keeps unsaved typing', async () => {
   const { spots } = (await launchFull()).root;
   await spots.writeNote(CAR_ID, 'Row 14');
   await spots.save(CAR_ID, 'My car', at(9, 9));
-  await spots.remove(CAR_ID);
+  await spots.remove(spots.car!);
   expect(spots.car).toMatchObject({ ...at(0, 0), note: 'Row 14' });
 });
 

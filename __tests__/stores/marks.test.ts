@@ -113,9 +113,24 @@ describe('marks belong to an event', () => {
   const marksOf = ({ root }: TestStores) => [
     root.favourites.has('exhibitor', '17'),
     root.notes.textFor('17') !== '',
-    root.spots.car !== undefined,
+    root.spots.named.length > 0,
     root.notes.fromOtherEvents.length === 0,
   ];
+
+  test('a car parked that day outlasts the change, and last year’s does not', async () => {
+    const app = await launchStores({ bundle: aBundle(edition(1, '2026')) });
+    await app.root.spots.save(CAR_ID, 'My car', at(90, 0));
+    await app.updateTo(edition(2, '2027'));
+    await app.root.spots.writeNote(CAR_ID, 'Row 14');
+    await app.restart();
+    expect(app.root.spots.all).toMatchObject([
+      { ...at(90, 0), note: 'Row 14' },
+    ]);
+
+    app.phone.clock.setTo(Date.parse('2028-09-19'));
+    await app.updateTo(edition(3, '2028'));
+    expect(app.root.spots.all).toEqual([]);
+  });
 
   test.each([
     ['field case 7: another id sets them aside', ['2027', '2028'], false],
@@ -130,7 +145,7 @@ describe('marks belong to an event', () => {
     const app = await launchStores({ bundle: aBundle(edition(1, first)) });
     await app.root.favourites.setStarred('exhibitor', '17', true);
     await app.root.notes.write(firm, 'Quoted $900');
-    await app.root.spots.save(CAR_ID, 'My car', at(0, 0));
+    await app.root.spots.save('meet', 'Meet here', at(0, 0));
     for (const [index, id] of later.entries()) {
       expect(await app.updateTo(edition(index + 2, id))).toBe('updated');
     }

@@ -1,4 +1,6 @@
 import type { Feedback } from '../../src/domain/feedback';
+import type { Mark } from '../../src/domain/marks';
+import type { Spot } from '../../src/domain/places';
 import type { Database } from '../../src/services/persistence';
 import type { RootStore } from '../../src/stores/RootStore';
 import type { Records } from './Ledger';
@@ -41,12 +43,17 @@ export function keyOf(root: RootStore, kind: string, id: string): string {
   return `${kind} ${root.guide.eventKey}/${id}`;
 }
 
+/** Leaves out a car that is still shown from the event before. */
+export function spotsOf({ spots, guide }: RootStore): (Spot & Mark)[] {
+  return spots.all.filter(({ eventKey }) => eventKey === guide.eventKey);
+}
+
 /** The records that the screens show, and which keys they ought to cover. */
 export function readShown(root: RootStore): {
   records: Records;
   covers(key: string): boolean;
 } {
-  const { favourites, notes, spots, outbox, guide } = root;
+  const { favourites, notes, outbox, guide } = root;
   const records: Records = new Map();
   const add = (kind: string, id: string, value: string): unknown =>
     records.set(keyOf(root, kind, id), value);
@@ -60,7 +67,7 @@ export function readShown(root: RootStore): {
   [...notes.exhibitors, ...notes.unlisted].forEach(({ id }) =>
     add('note', id, notes.textFor(id)),
   );
-  spots.all.forEach(({ id, name, note }) =>
+  spotsOf(root).forEach(({ id, name, note }) =>
     add('spot', id, `${name}: ${note}`),
   );
   outbox.items.forEach(({ id, message }) =>

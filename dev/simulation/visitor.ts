@@ -4,7 +4,7 @@ import { CAR_ID } from '../../src/domain/places';
 import type { RootStore } from '../../src/stores/RootStore';
 import type { Dice } from '../sample/Dice';
 import type { Effect } from './Ledger';
-import { keyOf } from './records';
+import { keyOf, spotsOf } from './records';
 import type { World } from './World';
 
 /** What one tap or keystroke asks of the stores. */
@@ -87,7 +87,7 @@ const saveSpot: Action = (root, world) => {
 };
 
 const typeSpotNote: Action = (root, { dice }) => {
-  const spot = anyOf(dice, root.spots.all);
+  const spot = anyOf(dice, spotsOf(root));
   const note = someWords(dice);
   return (
     spot && {
@@ -107,10 +107,10 @@ const typeSpotNote: Action = (root, { dice }) => {
 };
 
 const forgetSpot: Action = (root, { dice }) => {
-  const spot = anyOf(dice, root.spots.all);
+  const spot = anyOf(dice, spotsOf(root));
   return (
     spot && {
-      run: () => root.spots.remove(spot.id),
+      run: () => root.spots.remove(spot),
       change: [keyOf(root, 'spot', spot.id), () => undefined],
     }
   );

@@ -81,7 +81,7 @@ export class RootStore {
     const drafts = this.marks(storage.drafts, 'draft');
     this.favourites = new FavouritesStore(services.clock, stars, guide);
     this.notes = new NotesStore(notes, guide);
-    this.spots = new SpotsStore(services.clock, spots);
+    this.spots = new SpotsStore(services.clock, spots, guide);
     this.notices = new NoticesStore(read, guide, this.clock);
     this.outbox = new OutboxStore(services, storage.outbox, phone, saves);
     this.drafts = new DraftsStore(services, drafts, guide, this.outbox);

@@ -2,7 +2,9 @@ import type { LatLng } from '../domain/geo';
 import type { Mark } from '../domain/marks';
 import { CAR_ID, type Spot } from '../domain/places';
 import { sortByName } from '../domain/text';
+import { DAY } from '../domain/time';
 import type { Clock } from '../services/system';
+import type { GuideStore } from './GuideStore';
 import type { MarkSet, SaveState } from './MarkSet';
 import { observeStore } from './support';
 
@@ -14,20 +16,27 @@ export class SpotsStore {
   constructor(
     private readonly clock: Clock,
     private readonly marks: MarkSet<Spot & Mark>,
+    private readonly guide: GuideStore,
   ) {
     observeStore(this);
   }
 
-  get car(): Spot | undefined {
-    return this.marks.find(CAR_ID);
+  /** A returning visitor may park before this year's guide replaces last year's. */
+  get car(): (Spot & Mark) | undefined {
+    return (
+      this.marks.find(CAR_ID) ??
+      this.marks.setAside.find(
+        ({ isCar, savedAt }) => isCar && this.guide.installedAt - savedAt < DAY,
+      )
+    );
   }
 
   /** All but the car, A–Z. */
-  get named(): Spot[] {
+  get named(): (Spot & Mark)[] {
     return sortByName(this.marks.current.filter((spot) => !spot.isCar));
   }
 
-  get all(): Spot[] {
+  get all(): (Spot & Mark)[] {
     return this.car ? [this.car, ...this.named] : this.named;
   }
 
@@ -50,15 +59,16 @@ export class SpotsStore {
   }
 
   async writeNote(id: string, note: string): Promise<boolean> {
-    return this.marks.find(id) ? this.marks.edit(id, { note }) : false;
+    const spot = this.all.find((it) => it.id === id);
+    const carriedOver = this.marks.find(id) ? null : spot;
+    return spot ? this.marks.edit(id, { ...carriedOver, note }) : false;
   }
 
   saveStateOf(id: string): SaveState {
     return this.marks.saveStateOf(id);
   }
 
-  async remove(id: string): Promise<boolean> {
-    const spot = this.marks.find(id);
-    return !spot || this.marks.remove(spot);
+  remove(spot: Mark): Promise<boolean> {
+    return this.marks.remove(spot);
   }
 }

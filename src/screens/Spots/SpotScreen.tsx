@@ -66,7 +66,7 @@ export const SpotScreen = observer(function SpotScreen({
         question="Forget this spot?"
         consequence="Its pin and note will be removed."
         answer="Forget it"
-        onPress={() => spots.remove(id)}
+        onPress={() => spots.remove(spot)}
       />
     </StackPage>
   );
