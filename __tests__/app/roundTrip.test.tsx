@@ -64,10 +64,8 @@ test('a workbook reaches a visitor, and their feedback reaches a spreadsheet', a
     .build();
   await app.restart();
   await waitToSee(app, 'Acacia Fencing');
-  await app.tap('More');
-  await app.tap('Favourites');
-  expect(screen.getByText('Drover’s Café')).toBeVisible();
-  expect(screen.queryByText(/Acacia Fencing|no longer listed/)).toBeNull();
+  expect(screen.getByLabelText('Favourite Drover’s Café')).toBeChecked();
+  expect(screen.getByLabelText('Favourite Acacia Fencing')).not.toBeChecked();
 
   const bundle = join(office.out, `bundle-${version}.json`);
   feedbackCommand.parse([feedback, '--bundle', bundle, '--out', csv], {

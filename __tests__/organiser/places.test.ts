@@ -54,6 +54,7 @@ describe('typed coordinates', () => {
     ['-35.1', '-147', 'column D (Longitude)'],
     ['-35.1', '', 'is only half of a position'],
     ['', '147', '(Latitude): is empty'],
+    ['1e999', '147', 'is not a coordinate'],
     ['6115866', '147', 'is not a coordinate'],
   ])('%j and %j are refused, with or without a plan', (lat, lng, message) => {
     expect(exhibitorAt(['', lat, lng]).problems()).toEqual(saying(message));
@@ -160,6 +161,10 @@ describe('a row without coordinates', () => {
       .save({ 'Facilities.csv': 'Name,Type,Site\nToilets,Toilet,every toilet' })
       .build();
     expect(facilities.map(({ lng }) => lng).sort()).toEqual([147.008, 147.009]);
+    office.save({
+      'Activities.csv': 'Title,Start,Location\nTour,Tue 9am,Toilets',
+    });
+    expect(office.problems()).toEqual(saying('has no single position'));
   });
 
   test('an outline and the pin that labels it are one place', () => {
@@ -221,6 +226,8 @@ describe('the site plan', () => {
         placemark('2027-03-17 18:56:43', line),
         placemark('Boundary fence', line),
         placemark('Creek Road', line),
+        placemark('Shed 1', polygon(14)),
+        placemark('Gate 2', pin(plot(15))),
         placemark(
           'Big Top',
           `<ExtendedData><Data name="Kind"><value>Building</value></Data></ExtendedData>${polygon(11)}`,
@@ -249,6 +256,8 @@ describe('the site plan', () => {
       'undefined: lane',
       'Boundary fence: boundary',
       'Creek Road: lane',
+      'Shed 1: building',
+      'Gate 2: label',
       'Big Top: building',
       'Dams: water',
       'Dams: label',

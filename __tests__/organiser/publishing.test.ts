@@ -60,7 +60,7 @@ test('a build says what was added, changed and removed', () => {
   expect(changes).toEqual({
     added: ['Exhibitor "Wool" (B7)'],
     changed: [
-      'Event: name',
+      'Event: name, map area',
       'Exhibitor "Mulga Ag" (A3): site, position; was "Mulga Ag" (A1)',
     ],
     removed: ['Exhibitor "Tine & Disc" (A2)'],

@@ -183,7 +183,7 @@ describe('a workbook', () => {
       ],
       Activities: [
         ['Title', 'Day', 'Start', 'Location', 'Host'],
-        ['Demo', 'Tue', 'soon', 'Mulga Ag', 'Mulgga Ag'],
+        ['Demo', 'Tue', 'soon', 'A1', 'Mulgga Ag'],
       ],
     });
     expect(inWorkbook(file).problems()).toEqual(

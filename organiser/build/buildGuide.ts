@@ -23,7 +23,7 @@ export interface Built {
 }
 
 /** There is a build exactly when there are no problems. */
-export interface BuildResult {
+interface BuildResult {
   built?: Built;
   problems: string[];
   notes: string[];

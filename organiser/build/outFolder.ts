@@ -13,7 +13,7 @@ import type { AcceptedBundle } from '../../src/domain/bundle/validate';
 import { isNewerVersion, versionSchema } from '../../src/domain/bundle/version';
 import { loadBundleFile } from '../bundleFile';
 
-export interface OutFolder {
+interface OutFolder {
   /** The build that its `version.json` names, if that can be read. */
   last?: AcceptedBundle & { file: string };
   /** Every version that it has any sign of. */

@@ -1,19 +1,38 @@
 import Papa from 'papaparse';
 import { refuse } from '../userError';
 import { decodeText } from './bytes';
-import { linesOf, textCell, type Grid, type Line } from './grid';
+import { addLine, textCell, type Grid, type Line } from './grid';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** Booking systems write `="0412"` to keep its 0, and 12.0 for a whole number. */
 const EXPORTED_FORM = /^="([^"]*)"$|^(\d+)\.0$/;
 
-function linesIn(rows: string[][]): Line[] {
-  return linesOf(
-    rows.map((row) =>
-      row.map((field) => textCell(field.replace(EXPORTED_FORM, '$1$2'))),
-    ),
-  );
+/** How much of a file is looked through for its headings. */
+const OPENING_LENGTH = 20_000;
+
+function cellsOf(fields: string[]): Line['cells'] {
+  return fields.map((field) => textCell(field.replace(EXPORTED_FORM, '$1$2')));
+}
+
+function linesIn(text: string, delimiter: string): Line[] {
+  const lines: Line[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    // Fast mode splits the whole file before the row limit can stop it.
+    fastMode: false,
+    step: ({ data, errors }) => {
+      number++;
+      if (errors.length > 0) {
+        refuse(
+          `row ${number} has a quotation mark out of place, so the rows after it cannot be told apart. Correct it, or save the file again from Excel.`,
+        );
+      }
+      addLine(lines, { number, cells: cellsOf(data) });
+    },
+  });
+  return lines;
 }
 
 /**
@@ -25,21 +44,21 @@ export function readCsv(
   place: string,
   countHeadings: (lines: Line[]) => number,
 ): Grid {
+  // What a failed export leaves. A blank sheet is saved with a line end.
+  if (bytes.length === 0) {
+    refuse('is empty. Save it again, or move it out of the folder.');
+  }
   const text = decodeText(bytes).replace(/\r+\n|\r/g, '\n');
   const counts = SEPARATORS.map((delimiter) =>
     countHeadings(
-      linesIn(Papa.parse<string[]>(text, { delimiter, preview: 100 }).data),
+      Papa.parse<string[]>(text.slice(0, OPENING_LENGTH), {
+        delimiter,
+      }).data.map((fields, index) => ({
+        number: index + 1,
+        cells: cellsOf(fields),
+      })),
     ),
   );
   const separator = SEPARATORS[counts.indexOf(Math.max(...counts))];
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: separator });
-  if (errors.length > 0) {
-    refuse(
-      `row ${(errors[0].row ?? 0) + 1} has a quotation mark out of place, so the rows after it cannot be told apart. Correct it, or save the file again from Excel.`,
-    );
-  }
-  const lines = linesIn(data);
-  return lines.length > 0
-    ? { place, lines, separator }
-    : refuse('is empty. Save it again, or move it out of the folder.');
+  return { place, lines: linesIn(text, separator), separator };
 }

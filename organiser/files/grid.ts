@@ -55,12 +55,9 @@ export function textCell(raw: string): Cell | undefined {
   return text ? { text, value: text } : undefined;
 }
 
-/** Numbers the rows, which may be sparse, and leaves out the blank ones. */
-export function linesOf(rows: Line['cells'][]): Line[] {
-  const lines = rows
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .filter(({ cells }) => cells.some(Boolean));
-  return lines.length > MAX_BUNDLE_RECORDS
-    ? refuse('has more than the limit of 50,000 rows.')
-    : lines;
+/** Adds a row unless it is blank, and refuses the first past the limit. */
+export function addLine(lines: Line[], line: Line): void {
+  if (line.cells.some(Boolean) && lines.push(line) > MAX_BUNDLE_RECORDS) {
+    refuse('has more than the limit of 50,000 rows.');
+  }
 }

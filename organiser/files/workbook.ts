@@ -2,7 +2,7 @@ import { read, SSF, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { refusingAs } from '../userError';
 import { spellSerial } from '../values/serial';
 import { checkZip } from './bytes';
-import { linesOf, textCell, type Cell, type Line } from './grid';
+import { addLine, textCell, type Cell, type Line } from './grid';
 
 export interface Tab {
   name: string;
@@ -63,7 +63,9 @@ function linesIn(sheet: WorkSheet, epoch: number): Line[] {
       }
     }),
   );
-  return linesOf(rows);
+  const lines: Line[] = [];
+  rows.forEach((cells, index) => addLine(lines, { number: index + 1, cells }));
+  return lines;
 }
 
 export function readWorkbook(bytes: Uint8Array): Tab[] {

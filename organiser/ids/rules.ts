@@ -22,7 +22,7 @@ export interface Draft<T> {
 }
 
 /** What can show that a record is an earlier one under a new name. */
-export interface Traits {
+interface Traits {
   spots: string[];
   details: (string | null | undefined)[];
 }

@@ -2,11 +2,11 @@ import type { Site } from '../../src/domain/bundle/schema';
 import type { SitePlanFeature } from '../../src/domain/bundle/sitePlan';
 import { groupInto, lazy } from '../../src/domain/collections';
 import { metresBetween, type LatLng } from '../../src/domain/geo';
-import { sitesCoveredBy } from '../../src/domain/search/siteNumbers';
 import { sortByName } from '../../src/domain/text';
 import { isSiteNumber, placeKey, suggester, wordsIn } from '../values/names';
 import { PlanIndex, SAME_PLACE_METRES } from './PlanIndex';
 import { NOWHERE } from './positions';
+import { bySiteNumber, keysCoveredBy, splitSites } from './sites';
 
 /** A row of the Exhibitors or Facilities sheet, with any typed coordinates. */
 export interface Occupant {
@@ -38,16 +38,6 @@ function distinctPlaces(occupants: Occupant[] = []): LatLng[] {
       );
 }
 
-function keysCoveredBy(text: string): string[] {
-  return [
-    ...new Set(
-      sitesCoveredBy(text.replace(/^(site|stand|booth)s? /i, '')).map((it) =>
-        placeKey(it.join(' ')),
-      ),
-    ),
-  ];
-}
-
 /** Finds places by name: on the plan, then among exhibitors, then facilities. */
 export class Gazetteer {
   readonly plan: PlanIndex;
@@ -63,8 +53,7 @@ export class Gazetteer {
         ...[...this.plan.named].map(([key, [{ name }]]) => ({ key, name })),
         ...[...this.sites].map(([key, [{ site }]]) => ({ key, name: site })),
       ],
-      ({ name }) =>
-        /^\D*\d+ ?([-–]|to)\D*\d+$/.test(name) ? keysCoveredBy(name) : [],
+      ({ name }) => keysCoveredBy(name),
     ),
   );
 
@@ -109,14 +98,11 @@ export class Gazetteer {
 
   /** Each site of a list such as "A1, B7" or "A1 & 2"; none if any is unknown. */
   sitesListedIn(text: string): Site[] {
-    const parts = text.split(/ ?[,;&+/] ?| and /);
+    const parts = splitSites(text);
     if (parts.length === 1 || this.named(placeKey(text)).places.length > 0) {
       return [];
     }
-    let block = '';
-    const sites = parts.flatMap((part) => {
-      const siteNumber = /^\d/.test(part) ? block + part : part;
-      block = /^\D*/.exec(siteNumber)?.[0] ?? '';
+    const sites = parts.flatMap((siteNumber) => {
       const { places, remark } = this.find(siteNumber);
       return places.length === 1 && !remark ? { siteNumber, ...places[0] } : [];
     });
@@ -161,10 +147,7 @@ export class Gazetteer {
 
   /** The middle site of "M12-14", or the range that "M13" is part of. */
   private inRange(text: string): Match {
-    const keys = /^[^\d,(]*\d+( ?([-–]|to)\D*\d+)?$/.test(text)
-      ? keysCoveredBy(text)
-      : [];
-    const sites = keys.map((key) => {
+    const sites = keysCoveredBy(text).map((key) => {
       const { places } = this.named(key);
       return places.length > 0
         ? places
@@ -199,13 +182,4 @@ export class Gazetteer {
     const key = placeKey(building);
     return { places: this.plan.isBuilding(key) ? this.plan.placesAt(key) : [] };
   }
-}
-
-/** An exhibitor's main site is its lowest, so that sorting rows changes nothing. */
-export function bySiteNumber<T>(items: T[], siteOf: (item: T) => string): T[] {
-  return items.length < 2
-    ? items
-    : sortByName(items.map((item) => ({ item, name: siteOf(item) }))).map(
-        ({ item }) => item,
-      );
 }

@@ -55,12 +55,19 @@ export class Placer {
     }
     if (!location) {
       row.stop('Location', 'is empty. Fill in where it is held, or its Host.');
+    } else if (
+      match.places.length === 0 &&
+      this.complete &&
+      this.gazetteer.isOccupant(location)
+    ) {
+      row.stop(
+        'Location',
+        `${quote(location)} has no single position of its own. Give it one, or fill in Latitude and Longitude here.`,
+      );
+    } else {
+      return this.settle(row, 'Location', location, match);
     }
-    // An exhibitor or facility with no position has a message of its own.
-    return !location ||
-      (match.places.length === 0 && this.gazetteer.isOccupant(location))
-      ? NOWHERE
-      : this.settle(row, 'Location', location, match);
+    return NOWHERE;
   }
 
   private bySite(row: SitedRow, site: string, repeatable = false): LatLng {

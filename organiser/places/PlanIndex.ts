@@ -2,6 +2,7 @@ import { pointOnFeature } from '@turf/point-on-feature';
 import type { SitePlanFeature } from '../../src/domain/bundle/sitePlan';
 import { groupInto } from '../../src/domain/collections';
 import {
+  boundsAround,
   isInside,
   padBounds,
   type Bounds,
@@ -10,7 +11,6 @@ import {
 import { cornersOf } from '../plan/shapes';
 import { roundDegrees } from '../values/coordinates';
 import { placeKey } from '../values/names';
-import { boundsAround } from './grounds';
 
 /** Two things of one name that are this close together are one place. */
 export const SAME_PLACE_METRES = 15;

@@ -1,5 +1,6 @@
 import type { SitePlanFeature } from '../../src/domain/bundle/sitePlan';
 import {
+  boundsAround,
   isInside,
   metresBetween,
   padBounds,
@@ -82,18 +83,6 @@ export function shapesOnGrounds(
     );
   }
   return { shapes: shapes.filter((_, index) => near[index]), grounds };
-}
-
-export function boundsAround(points: LatLng[]): Bounds {
-  return points.reduce<Bounds>(
-    (box, { lat, lng }) => ({
-      minLat: Math.min(box.minLat, lat),
-      minLng: Math.min(box.minLng, lng),
-      maxLat: Math.max(box.maxLat, lat),
-      maxLng: Math.max(box.maxLng, lng),
-    }),
-    { minLat: 90, minLng: 180, maxLat: -90, maxLng: -180 },
-  );
 }
 
 /** Rounded outwards: wider bounds make every phone fetch its map again. */

@@ -8,7 +8,7 @@ const EXAMPLES = {
 };
 
 const DEGREES =
-  /^(?<before>[NSEW])? ?(?<sign>[+-])? ?(?<degrees>\d{1,3}(?:\.\d+)?(?:E[+-]?\d+)?)(?:[ °:]+(?<minutes>[0-5]?\d(?:\.\d+)?)(?:[ ':]+(?<seconds>[0-6]?\d(?:\.\d+)?))?)?[ °'"]*(?<after>[NSEW])?$/;
+  /^(?<before>[NSEW])? ?(?<sign>[+-])? ?(?<degrees>\d{1,3}(?:\.\d+)?(?:E[+-]?0?\d)?)(?:[ °:]+(?<minutes>[0-5]?\d(?:\.\d+)?)(?:[ ':]+(?<seconds>[0-6]?\d(?:\.\d+)?))?)?[ °'"]*(?<after>[NSEW])?$/;
 
 /** To about a centimetre, so that the same point always has the same digits. */
 export function roundDegrees(degrees: number): number {

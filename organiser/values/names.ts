@@ -40,7 +40,7 @@ export function placeKey(name: string): string {
 }
 
 const SITE_NUMBER =
-  /^((site|stand|booth|stall|lot) )?([a-z]{1,2} ?){0,2}\d+[a-z]?( [a-z]{0,2}\d+)?$/;
+  /^((site|stand|booth|stall|lot) )?([a-z]{1,3}( [a-z]{1,2})? ?)?\d+[a-z]?( [a-z]{0,2}\d+)?$/;
 
 /** Whether text reads like "212", "C 12a", "Site M12-14" or "AA-BB/09". */
 export function isSiteNumber(text: string): boolean {
