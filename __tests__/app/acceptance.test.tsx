@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { offsetBy } from '../../src/domain/geo';
 import { MINUTE, SECOND } from '../../src/domain/time';
-import { launchApp, namesOnScreen, type TestApp } from '../support/app';
+import { launchApp, type TestApp } from '../support/app';
 import { BOREE_CREEK, aBundle, anExhibitor } from '../support/bundles';
+import { textsLike } from './reading';
 
 const { exhibitors, activities } = aBundle();
 const EXHIBITORS = exhibitors.map(({ name }) => name);
 const SESSIONS = activities.map(({ title }) => title);
+
+const namesOnScreen = (names: string[]) =>
+  textsLike(new RegExp(`^(${names.join('|')})$`));
 
 async function openCompass(app: TestApp) {
   await app.tap('Boree Creek Tractors');

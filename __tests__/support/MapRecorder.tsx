@@ -6,20 +6,17 @@ import type { MapViewProps } from '../../src/map/mapView';
 export class MapRecorder {
   /** The props of every render of every map, oldest first. */
   readonly renders: MapViewProps[] = [];
-  /** Whether a map that mounts from now on reports loading, or failing to. */
-  loads = true;
 
   readonly View = (props: MapViewProps) => {
     this.renders.push(props);
-    return <BlankMap {...props} loads={this.loads} />;
+    return <BlankMap {...props} />;
   };
 }
 
-function BlankMap(props: MapViewProps & { loads: boolean }) {
+function BlankMap(props: MapViewProps) {
   const atMount = useRef(props);
   useEffect(() => {
-    const { loads, onLoaded, onLoadFailed } = atMount.current;
-    (loads ? onLoaded : onLoadFailed)?.();
+    atMount.current.onLoaded?.();
   }, []);
   return (
     <View

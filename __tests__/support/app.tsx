@@ -31,16 +31,6 @@ function control(name: Name) {
   return screen.queryByLabelText(name) ?? screen.getByText(name);
 }
 
-/** Those of `names` that are shown as whole texts, in the order drawn. */
-export function namesOnScreen(names: string[]) {
-  const nameOf = new Map(
-    names.flatMap((name) =>
-      screen.queryAllByText(name).map((text) => [text, name]),
-    ),
-  );
-  return screen.getAllByText(/./).flatMap((text) => nameOf.get(text) ?? []);
-}
-
 /** The real app on an empty simulated phone, not yet started. */
 export async function installApp({ clients, ...options }: AppOptions = {}) {
   const { phone, host } = await createPhone(options);

@@ -16,7 +16,7 @@ interface Counts {
 interface Lists {
   shares: { title: string; text: string }[];
   addresses: string[];
-  settingsOpened: ('app' | 'location' | 'notifications')[];
+  settingsOpened: ('location' | 'notifications')[];
   warnings: { message: string; cause?: unknown }[];
 }
 

@@ -45,7 +45,6 @@ export function createDevice(
       }
       usage.add('addresses', address);
     }),
-    openSettings: app.call(async () => usage.add('settingsOpened', 'app')),
     buzz: () => usage.count('buzzes'),
     keepAwake: (awake) => usage.set({ awake }),
     hideSplash: () => usage.set({ splashShowing: false }),

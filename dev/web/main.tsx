@@ -33,7 +33,6 @@ async function start(): Promise<void> {
   const phone = new BrowserPhone(setup, sqlite);
   window.phone = phone;
 
-  performance.mark('app-launch');
   app.render(
     <App services={phone.start(takeLink())} MapView={PreviewMapView} />,
   );
