@@ -41,3 +41,30 @@ test('the schedule opens on today, at now', async ({ page, phone }) => {
   await expect(phone.text('On now').first()).toBeInViewport();
   await expect(phone.text('On all day')).not.toBeInViewport();
 });
+
+test('a future day opens at its first row, although today was scrolled', async ({
+  page,
+  phone,
+}) => {
+  await phone.setClock('14:05', '2027-09-22');
+  await phone.tab('Schedule').click();
+  await expect(phone.text('On now').first()).toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Thu 23' }).click();
+
+  await expect(phone.text('On all day')).toBeInViewport();
+});
+
+test('today reopens at now after another day was selected', async ({
+  page,
+  phone,
+}) => {
+  await phone.setClock('14:05', '2027-09-22');
+  await phone.tab('Schedule').click();
+  await page.getByRole('radio', { name: 'Thu 23' }).click();
+  await expect(phone.text('On all day')).toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Wed 22' }).click();
+
+  await expect(phone.text('On now').first()).toBeInViewport();
+});

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme, type ColourName } from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -14,7 +14,11 @@ interface Props {
 }
 
 /** Decoration only: whatever holds an icon carries the label. */
-export function Icon({ name, size = 24, colour = 'ink' }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  colour = 'ink',
+}: Props): ReactNode {
   const { colours } = useTheme();
   return (
     <MaterialDesignIcons
@@ -24,4 +28,4 @@ export function Icon({ name, size = 24, colour = 'ink' }: Props): ReactNode {
       color={colours[colour]}
     />
   );
-}
+});

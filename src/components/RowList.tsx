@@ -3,12 +3,32 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { NATIVE_DRIVER } from '../theme/motion';
 
 /** A heading, or a record. */
 type Row = string | { id: string };
 
+interface Props<T> extends FlashListProps<T> {
+  ref?: RefObject<FlashListRef<T> | null>;
+  /**
+   * Identifies the filter that produced `data`. A new value scrolls to the top
+   * and recycles the mounted rows, which is cheaper than a remount by `key`.
+   */
+  filterKey?: string;
+}
+
+/** FlashList's default on iOS and Android, in points. */
+const DRAW_DISTANCE = 250;
+const OFFSCREEN_RENDER_DELAY_MS = 100;
+const RECYCLE_POOL_SIZE = 1;
 const UNANCHORED = { disabled: true };
 const STICKING = { useNativeDriver: NATIVE_DRIVER };
 
@@ -20,21 +40,52 @@ function keyOf(row: Row): string {
   return typeof row === 'string' ? row : `id ${row.id}`;
 }
 
+/** Returns 0 just after `filterKey` changes, so that visible rows paint first. */
+function useDrawDistance(filterKey?: string): number {
+  const [renderedKey, setRenderedKey] = useState(filterKey);
+  const isPending = renderedKey !== filterKey;
+  useEffect(() => {
+    if (!isPending) {
+      return undefined;
+    }
+    const timeout = setTimeout(
+      () => setRenderedKey(filterKey),
+      OFFSCREEN_RENDER_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [filterKey, isPending]);
+  return isPending ? 0 : DRAW_DISTANCE;
+}
+
 /**
  * A list that mounts only the rows in view. FlashList would otherwise hold on to
  * the visible row when the data changes, which suits a chat and not a filter.
+ *
+ * Do not pass `data` from `useDeferredValue` or a transition: FlashList mutates
+ * its layout state during render, so an interrupted render corrupts it.
  */
-export function RowList<T extends Row>(
-  props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> },
-): ReactNode {
+export function RowList<T extends Row>({
+  ref,
+  filterKey,
+  ...listProps
+}: Props<T>): ReactNode {
+  const ownRef = useRef<FlashListRef<T>>(null);
+  const listRef = ref ?? ownRef;
+  const drawDistance = useDrawDistance(filterKey);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filterKey, listRef]);
   return (
     <FlashList
+      ref={listRef}
+      drawDistance={drawDistance}
+      maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
       getItemType={typeOf}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
       stickyHeaderConfig={STICKING}
-      {...props}
+      {...listProps}
     />
   );
 }

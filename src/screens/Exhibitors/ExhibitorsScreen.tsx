@@ -62,8 +62,8 @@ export const ExhibitorsScreen = observer(
         <Frame open={!category}>
           {any ? (
             <RowList
-              key={category?.id}
               ref={list}
+              filterKey={category?.id}
               data={directory.rows}
               stickyHeaderIndices={directory.letterRows}
               renderItem={drawRow}

@@ -31,7 +31,7 @@ export const ScheduleScreen = observer(function ScheduleScreen(): ReactNode {
     if (activities.length > 0) {
       return (
         <Timeline
-          key={`${day} ${starredOnly}`}
+          filterKey={`${day} ${starredOnly}`}
           activities={activities}
           calendar={guide.calendar}
         />

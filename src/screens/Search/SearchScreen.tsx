@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useSearch } from '../../hooks/useStores';
@@ -10,8 +10,6 @@ export function SearchScreen(): ReactNode {
   const search = useSearch();
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  // A slow phone shows each letter at once, and skips results that are stale.
-  const settledText = useDeferredValue(text);
 
   const clear = (): void => {
     setText('');
@@ -32,7 +30,7 @@ export function SearchScreen(): ReactNode {
         text !== '' && <IconButton icon="close" label="Clear" onPress={clear} />
       }
     >
-      <Findings text={settledText} onChooseText={setText} />
+      <Findings text={text} onChooseText={setText} />
     </StackPage>
   );
 }

@@ -15,6 +15,8 @@ type Row = string | Activity;
 interface Props {
   activities: readonly Activity[];
   calendar: EventCalendar;
+  /** Identifies the day and filter. A new value resets the scroll position. */
+  filterKey: string;
 }
 
 /** Leaves the end of the row before "now" in view, to show that there is more. */
@@ -31,7 +33,11 @@ function drawRow({ item }: { item: Row }): ReactElement {
 }
 
 /** One day's activities, opened at now, with all-day items in their own group. */
-export function Timeline({ activities, calendar }: Props): ReactNode {
+export function Timeline({
+  activities,
+  calendar,
+  filterKey,
+}: Props): ReactNode {
   const { colours } = useTheme();
   const { clock } = useServices();
   const { timed, rows } = useMemo(() => {
@@ -42,17 +48,33 @@ export function Timeline({ activities, calendar }: Props): ReactNode {
       group.length > 0 && others.length > 0 ? ['Through the day'] : [];
     return { timed: others, rows: [...group, ...heading, ...others] };
   }, [activities]);
-  const [firstRow] = useState(() => {
+  function getIndexAtNow(): number | undefined {
     const atNow = activityAtNow(timed, calendar, clock.now());
     return atNow && rows.indexOf(atNow);
-  });
+  }
+
+  const [listState, setListState] = useState(() => ({
+    filterKey,
+    initialIndex: getIndexAtNow(),
+    remountCount: 0,
+  }));
+  if (listState.filterKey !== filterKey) {
+    // FlashList applies `initialScrollIndex` only on mount. A day that opens at
+    // the top needs no remount, and recycles the previous day's rows.
+    const initialIndex = getIndexAtNow();
+    const remountCount = listState.remountCount + (initialIndex ? 1 : 0);
+    setListState({ filterKey, initialIndex, remountCount });
+  }
+
   return (
     <View style={[styles.timeline, { borderColor: colours.straw }]}>
       <RowList
+        key={listState.remountCount}
+        filterKey={filterKey}
         data={rows}
         renderItem={drawRow}
         contentContainerStyle={styles.rows}
-        initialScrollIndex={firstRow}
+        initialScrollIndex={listState.initialIndex}
         initialScrollIndexParams={PEEK}
       />
     </View>

@@ -1,11 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Frame } from '../../../components/Card';
@@ -52,16 +45,11 @@ export function ResultList({ text, results, whenEmpty }: Props): ReactNode {
   const stack = useStack();
   const openPlace = useOpenPlace();
   const search = useSearch();
-  const list = useRef<FlashListRef<OutlineLine>>(null);
   const [opened, setOpened] = useState<{ text: string; kind: ListingKind }>();
   if (opened && opened.text !== text) {
     setOpened(undefined);
   }
   const whole = opened?.kind;
-
-  useLayoutEffect(() => {
-    list.current?.scrollToTop({ animated: false });
-  }, [text, whole]);
 
   const leave = (): void => {
     Keyboard.dismiss();
@@ -118,7 +106,7 @@ export function ResultList({ text, results, whenEmpty }: Props): ReactNode {
         </ListBand>
       )}
       <RowList
-        ref={list}
+        filterKey={`${whole} ${text}`}
         data={results ? outlineOf(results, whole) : []}
         ListEmptyComponent={whenEmpty}
         renderItem={renderLine}
