@@ -14,8 +14,11 @@ tour(async (page, _view, name) => {
         nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`),
     ),
   );
-  expect
-    .soft([...violations, ...(await page.evaluate(measurePage))], name)
+  expect.soft(violations, name).toEqual([]);
+  // Polled, because a toast or a sheet may still be sliding in.
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(measurePage), name)
     .toEqual([]);
 });
 

@@ -6,5 +6,6 @@ export default defineConfig({
   testDir: '.',
   testIgnore: [],
   globalSetup: '../support/build.ts',
+  globalTeardown: './composeReadmeImage.ts',
   use: { ...base.use, deviceScaleFactor: 1.5 },
 });
