@@ -2,21 +2,33 @@ import { expect, test } from './support/test';
 
 test.beforeEach(({ phone }) => phone.launch());
 
-test('A–Z jumps to a letter, which sticks while its names scroll', async ({
-  page,
-  phone,
-}) => {
-  await phone.button(/^A–Z/).click();
-  await phone.button('M').click();
-  await expect(phone.button(/^Ma/).first()).toBeInViewport();
+test.describe('after a jump to the letter M', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.button(/^A–Z/).click();
+    await phone.button('M').click();
+  });
 
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 500);
-    await expect(phone.button(/^Mo/).first()).toBeInViewport({ timeout: 1000 });
-  }).toPass();
-  await expect(phone.text('M').last()).toBeInViewport({ ratio: 1 });
-  expect(await page.getByRole('checkbox').count()).toBeLessThanOrEqual(60);
+  test('its first exhibitor is visible', async ({ phone }) => {
+    await expect(phone.button(/^M & D /)).toBeInViewport({ ratio: 1 });
+  });
+
+  test('its heading stays visible while its rows scroll', async ({
+    page,
+    phone,
+  }) => {
+    await phone.button(/^M & D /).hover();
+
+    await page.mouse.wheel(0, 1000);
+
+    await expect(phone.button(/^M & D /)).not.toBeInViewport();
+    await expect(phone.text('M').last()).toBeInViewport({ ratio: 1 });
+  });
+
+  test('at most 60 rows are mounted', async ({ page, phone }) => {
+    await phone.button(/^M & D /).waitFor();
+
+    expect(await page.getByRole('checkbox').count()).toBeLessThanOrEqual(60);
+  });
 });
 
 test('a category opens at its top, however far the list was scrolled', async ({

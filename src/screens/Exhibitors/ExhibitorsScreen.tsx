@@ -53,7 +53,9 @@ export const ExhibitorsScreen = observer(
           any && (
             <LetterJump
               directory={directory}
-              onJump={(index) => list.current?.scrollToIndex({ index })}
+              onJump={(index) =>
+                list.current?.scrollToIndex({ index, animated: false })
+              }
             />
           )
         }
