@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import { expect, test } from './support/test';
+import { findAxeViolations } from './tour/findAxeViolations';
 import { measurePage } from './tour/measurePage';
 import { tour } from './tour/tour';
 
@@ -8,13 +9,7 @@ tour(async (page, _view, name) => {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source);
   }
-  const violations = await page.evaluate(async () =>
-    (await window.axe.run({ resultTypes: ['violations'] })).violations.flatMap(
-      ({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`),
-    ),
-  );
-  expect.soft(violations, name).toEqual([]);
+  expect.soft(await page.evaluate(findAxeViolations), name).toEqual([]);
   // Polled, because a toast or a sheet may still be sliding in.
   await expect
     .configure({ soft: true })
@@ -22,20 +17,19 @@ tour(async (page, _view, name) => {
     .toEqual([]);
 });
 
-test('each feedback field, and Submit, stay in view when a keyboard takes half the screen', async ({
-  page,
-  phone,
-}) => {
-  await phone.launch();
-  await phone.openFromMore('Feedback');
-
-  for (const name of ['Message', 'Name', 'E-mail or phone']) {
+for (const name of ['Message', 'Name', 'E-mail or phone']) {
+  test(`the ${name} field and Submit stay visible when the keyboard halves the viewport`, async ({
+    page,
+    phone,
+  }) => {
+    await phone.launch();
+    await phone.openFromMore('Feedback');
     const field = page.getByRole('textbox', { name });
-    await page.setViewportSize({ width: 390, height: 844 });
-    await field.focus();
+
+    await field.click();
     await page.setViewportSize({ width: 390, height: 420 });
 
     await expect(field).toBeInViewport({ ratio: 1 });
     await expect(phone.button('Submit')).toBeInViewport({ ratio: 1 });
-  }
-});
+  });
+}

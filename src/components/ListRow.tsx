@@ -98,10 +98,12 @@ const useStyles = themedStyles(({ colours, cramped }) => ({
   words: cramped ? { alignSelf: 'stretch' } : { flex: 1 },
   band: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
     alignItems: 'center',
     paddingVertical: space.xs,
     paddingHorizontal: space.md,
     backgroundColor: colours.hairline,
   },
-  bandTitle: { flex: 1 },
+  bandTitle: { flexGrow: 1, flexShrink: 1 },
 }));
