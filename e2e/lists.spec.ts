@@ -67,7 +67,7 @@ test('a future day opens at its first row, although today was scrolled', async (
   await expect(phone.text('On all day')).toBeInViewport();
 });
 
-test('today reopens at now after another day was selected', async ({
+test('today keeps its scroll position while another day is selected', async ({
   page,
   phone,
 }) => {

@@ -35,6 +35,11 @@ body {
   visibility: hidden;
 }
 
+/* A browser's Tab key would otherwise focus the controls of a hidden layer. */
+#app [aria-hidden='true'] :is(button, [role='checkbox']) {
+  visibility: hidden;
+}
+
 @media (min-width: 820px) {
   html {
     --statusHeight: 34px;

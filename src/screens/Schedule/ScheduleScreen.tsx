@@ -1,58 +1,35 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipStrip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
 import { openingDay } from '../../domain/schedule/timeline';
 import { dateLabel } from '../../domain/time';
 import { useDerived } from '../../hooks/useDerived';
-import { useClock, useFavourites, useGuide } from '../../hooks/useStores';
+import { useClock, useGuide } from '../../hooks/useStores';
 import { useTheme } from '../../theme';
 import { NextUp } from '../shared/NextUp';
-import { NoFavourites } from '../shared/NoFavourites';
 import { TabPage } from '../shared/pages';
-import { Timeline } from './components/Timeline';
+import { DaySchedule } from './components/DaySchedule';
+import { Layer } from './components/Layer';
 
 export const ScheduleScreen = observer(function ScheduleScreen(): ReactNode {
   const guide = useGuide();
   const clock = useClock();
-  const favourites = useFavourites();
   const { cramped } = useTheme();
   const dates = guide.content.eventDays.map(({ date }) => date);
   const today = useDerived(() => openingDay(guide, clock.now));
-  const [chosen, choose] = useState('');
+  const [isTodaySelected, setIsTodaySelected] = useState(true);
+  const [otherDay, setOtherDay] = useState('');
   const [starredOnly, setStarredOnly] = useState(false);
-  const day = dates.includes(chosen) ? chosen : today;
-  const activities = starredOnly
-    ? favourites.activities.filter((activity) => activity.day === day)
-    : guide.activitiesOn(day);
+  // An update may remove `otherDay` from the event.
+  const hasOtherDay = dates.includes(otherDay);
+  const selectedDay = hasOtherDay && !isTodaySelected ? otherDay : today;
 
-  function content(): ReactNode {
-    if (activities.length > 0) {
-      return (
-        <Timeline
-          filterKey={`${day} ${starredOnly}`}
-          activities={activities}
-          calendar={guide.calendar}
-        />
-      );
+  function selectDay(date: string): void {
+    setIsTodaySelected(date === today);
+    if (date !== today) {
+      setOtherDay(date);
     }
-    const showAll = starredOnly && (
-      <Button label="Show all sessions" onPress={() => setStarredOnly(false)} />
-    );
-    return starredOnly && guide.activitiesOn(day).length > 0 ? (
-      <NoFavourites
-        hint={`You have nothing starred on ${dateLabel(day, 'long')}.`}
-      >
-        {showAll}
-      </NoFavourites>
-    ) : (
-      <EmptyState
-        icon="calendar-blank-outline"
-        title="No sessions this day"
-        hint="Choose another day above."
-      />
-    );
   }
 
   return (
@@ -74,13 +51,34 @@ export const ScheduleScreen = observer(function ScheduleScreen(): ReactNode {
           <Chip
             key={date}
             label={dateLabel(date, 'short')}
-            selected={date === day}
-            onPress={() => choose(date === today ? '' : date)}
+            selected={date === selectedDay}
+            onPress={() => selectDay(date)}
           />
         ))}
       </ChipStrip>
-      {content()}
+      {/* Today has its own list, because reopening a list at "now" needs a slow remount. */}
+      <View style={styles.layers}>
+        <Layer visible={selectedDay === today}>
+          <DaySchedule
+            key={`${today} ${starredOnly}`}
+            day={today}
+            starredOnly={starredOnly}
+            onChangeStarredOnly={setStarredOnly}
+          />
+        </Layer>
+        {hasOtherDay && (
+          <Layer visible={selectedDay !== today}>
+            <DaySchedule
+              day={otherDay}
+              starredOnly={starredOnly}
+              onChangeStarredOnly={setStarredOnly}
+            />
+          </Layer>
+        )}
+      </View>
       <NextUp />
     </TabPage>
   );
 });
+
+const styles = StyleSheet.create({ layers: { flex: 1 } });

@@ -15,7 +15,7 @@ type Row = string | Activity;
 interface Props {
   activities: readonly Activity[];
   calendar: EventCalendar;
-  /** Identifies the day and filter. A new value resets the scroll position. */
+  /** Identifies the day and filter. A new value scrolls to the top. */
   filterKey: string;
 }
 
@@ -48,33 +48,18 @@ export function Timeline({
       group.length > 0 && others.length > 0 ? ['Through the day'] : [];
     return { timed: others, rows: [...group, ...heading, ...others] };
   }, [activities]);
-  function getIndexAtNow(): number | undefined {
+  const [initialIndex] = useState(() => {
     const atNow = activityAtNow(timed, calendar, clock.now());
     return atNow && rows.indexOf(atNow);
-  }
-
-  const [listState, setListState] = useState(() => ({
-    filterKey,
-    initialIndex: getIndexAtNow(),
-    remountCount: 0,
-  }));
-  if (listState.filterKey !== filterKey) {
-    // FlashList applies `initialScrollIndex` only on mount. A day that opens at
-    // the top needs no remount, and recycles the previous day's rows.
-    const initialIndex = getIndexAtNow();
-    const remountCount = listState.remountCount + (initialIndex ? 1 : 0);
-    setListState({ filterKey, initialIndex, remountCount });
-  }
-
+  });
   return (
     <View style={[styles.timeline, { borderColor: colours.straw }]}>
       <RowList
-        key={listState.remountCount}
         filterKey={filterKey}
         data={rows}
         renderItem={drawRow}
         contentContainerStyle={styles.rows}
-        initialScrollIndex={listState.initialIndex}
+        initialScrollIndex={initialIndex}
         initialScrollIndexParams={PEEK}
       />
     </View>
