@@ -45,6 +45,11 @@ export const LEGS: Record<string, (visitor: Visitor) => Promise<void>> = {
     await me.type('My note', 'Size 11 elastic sides, $189');
     await me.tap('Back', 'Schedule');
     await me.stop('schedule', /^Your next/);
+    await me.tap('Wed 22');
+    await me.stop('schedule-other-day', 'On all day');
+    await me.tap('Favourites');
+    await me.stop('schedule-empty', /^You have nothing starred/);
+    await me.tap('Show all sessions', 'Tue 21');
     await me.phone.set({ notificationAnswer: 'denied' });
     await me.tap('Remind me', '10 min');
     await me.stop('reminders-refused', /^Notifications are off/);

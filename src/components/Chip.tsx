@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import { radius, space, themedStyles } from '../theme';
+import { radius, space, themedStyles, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Type } from './Type';
@@ -20,8 +20,8 @@ interface Props extends TapProps {
   iconOnly?: boolean;
 }
 
-/** How much of the strip stays in view before the chip that it opens on. */
-const LEAD_IN = 120;
+/** Points between the strip's left edge and the initially selected chip. */
+const SELECTED_CHIP_OFFSET = 120;
 
 const RevealContext = createContext<
   ((event: LayoutChangeEvent) => void) | undefined
@@ -75,15 +75,18 @@ export function ChipStrip({
   children,
 }: StripProps): ReactNode {
   const styles = useStyles();
+  const selectedChipOffset = useTheme().cramped
+    ? space.md
+    : SELECTED_CHIP_OFFSET;
   const scroller = useRef<ScrollView>(null);
   const reveal = useCallback(
     ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       scroller.current?.scrollTo({
-        x: Math.max(0, layout.x - LEAD_IN),
+        x: Math.max(0, layout.x - selectedChipOffset),
         animated: false,
       });
     },
-    [],
+    [selectedChipOffset],
   );
   return (
     <View style={[styles.strip, Boolean(pinned) && styles.pinning]}>
