@@ -5,16 +5,16 @@ import { HOUR, MINUTE } from '../../src/domain/time';
 import { launchApp } from '../support/app';
 import { at, eventTime } from '../support/bundles';
 
-const drawn = () =>
+const getTextAndIconProps = () =>
   screen.UNSAFE_root.findAll(
     ({ type }) => type === Type || type === MaterialDesignIcons,
   ).map(({ props }) => props);
 
 /** Each text and icon, on any mounted screen, that React rendered anew. */
 async function renderedBy(action) {
-  const before = new Set(drawn());
+  const before = new Set(getTextAndIconProps());
   await action();
-  return drawn()
+  return getTextAndIconProps()
     .filter((props) => !before.has(props))
     .map(({ name, children }) => name ?? [children].flat().join(''));
 }

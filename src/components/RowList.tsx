@@ -29,14 +29,14 @@ interface Props<T> extends FlashListProps<T> {
 const DRAW_DISTANCE = 250;
 const OFFSCREEN_RENDER_DELAY_MS = 100;
 const RECYCLE_POOL_SIZE = 1;
-const UNANCHORED = { disabled: true };
-const STICKING = { useNativeDriver: NATIVE_DRIVER };
+const SCROLL_ANCHORING = { disabled: true };
+const STICKY_HEADER_CONFIG = { useNativeDriver: NATIVE_DRIVER };
 
-function typeOf(row: Row): string {
+function getRowType(row: Row): string {
   return typeof row;
 }
 
-function keyOf(row: Row): string {
+function getRowKey(row: Row): string {
   return typeof row === 'string' ? row : `id ${row.id}`;
 }
 
@@ -58,8 +58,8 @@ function useDrawDistance(filterKey?: string): number {
 }
 
 /**
- * A list that mounts only the rows in view. FlashList would otherwise hold on to
- * the visible row when the data changes, which suits a chat and not a filter.
+ * A virtualised list. Scroll anchoring is disabled, because it would keep the
+ * first visible row in position when a filter changes `data`.
  *
  * Do not pass `data` from `useDeferredValue` or a transition: FlashList mutates
  * its layout state during render, so an interrupted render corrupts it.
@@ -80,11 +80,11 @@ export function RowList<T extends Row>({
       ref={listRef}
       drawDistance={drawDistance}
       maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
-      getItemType={typeOf}
-      keyExtractor={keyOf}
+      getItemType={getRowType}
+      keyExtractor={getRowKey}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={UNANCHORED}
-      stickyHeaderConfig={STICKING}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      stickyHeaderConfig={STICKY_HEADER_CONFIG}
       {...listProps}
     />
   );
