@@ -28,6 +28,7 @@ interface Props<T> extends FlashListProps<T> {
 /** FlashList's default on iOS and Android, in points. */
 const DRAW_DISTANCE = 250;
 const OFFSCREEN_RENDER_DELAY_MS = 100;
+/** FlashList re-renders pooled rows when `data` changes, whatever the draw distance. */
 const RECYCLE_POOL_SIZE = 1;
 const SCROLL_ANCHORING = { disabled: true };
 const STICKY_HEADER_CONFIG = { useNativeDriver: NATIVE_DRIVER };
